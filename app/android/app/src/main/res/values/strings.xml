@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">ChildrenSavings</string>
+</resources>

@@ -1,0 +1,3 @@
+export default {
+  projects: ['<rootDir>/{domain,server,app,test}/jest*.config.{js,cjs,mjs}'],
+};
