@@ -1,0 +1,3 @@
+import { createPhoneJestConfig } from './test/createPhoneJestConfig.mjs';
+
+export default createPhoneJestConfig('android');

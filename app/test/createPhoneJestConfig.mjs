@@ -1,0 +1,29 @@
+/** Packages that publish JSX, Flow or only ES modules, as regular expressions. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@noble/hashes',
+  '@exodus/bytes',
+  'cookie',
+  'd3-[^/]+',
+  'dinero.js',
+  'internmap',
+  'jose',
+  'nanoid',
+  'standard-navigation',
+  'uuid',
+];
+
+/** Returns the Jest project that renders the flows as `platform` ('ios' or 'android'). */
+export function createPhoneJestConfig(platform) {
+  return {
+    preset: '@react-native/jest-preset',
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    testMatch: ['<rootDir>/test/flows/**/*.test.tsx'],
+    setupFiles: ['@shopify/flash-list/jestSetup'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  };
+}

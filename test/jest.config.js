@@ -1,0 +1,7 @@
+import { nodeJestPreset } from './nodeJestPreset.js';
+
+export default {
+  ...nodeJestPreset,
+  displayName: 'system',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+};
