@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@noble/hashes',
   '@exodus/bytes',
+  'color(-[a-z]+)?',
   'cookie',
   'd3-[^/]+',
   'dinero.js',

@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/acceptance',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});

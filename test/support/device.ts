@@ -1,0 +1,47 @@
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import { PHONE_OPTIONS } from './chromium';
+import { generateProxyHeaders, type Backend } from './startBackend';
+import type { Inbox } from './startInbox';
+
+export interface DeviceOptions extends BrowserContextOptions {
+  /** Signs in as this user. Without it the device stays on Sign-in. */
+  email?: string;
+}
+
+/** Completes the Sign-in screen with the code that arrives by e-mail. */
+export async function signInOnPage(page: Page, inbox: Inbox, email: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'E-mail', exact: true }).fill(email);
+  await page.getByRole('button', { name: 'Send code', exact: true }).click();
+  const codeField = page.getByRole('textbox', { name: 'Code', exact: true });
+  await codeField.fill(await inbox.readCode(email));
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await codeField.waitFor({ state: 'hidden' });
+}
+
+/** Opens the app in a new browser context, which shares no storage with any other. */
+export async function openDevice(
+  browser: Browser,
+  backend: Pick<Backend, 'url' | 'inbox'>,
+  { email, ...contextOptions }: DeviceOptions = {},
+): Promise<Page> {
+  const context = await browser.newContext({
+    ...PHONE_OPTIONS,
+    baseURL: backend.url,
+    extraHTTPHeaders: generateProxyHeaders(),
+    ...contextOptions,
+  });
+  const page = await context.newPage();
+  await page.goto('/');
+  if (email) {
+    await signInOnPage(page, backend.inbox, email);
+  }
+  return page;
+}
+
+export async function goOffline(page: Page): Promise<void> {
+  await page.context().setOffline(true);
+}
+
+export async function goOnline(page: Page): Promise<void> {
+  await page.context().setOffline(false);
+}
