@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../RouteDefinition';
+
+export type DataParams = Record<never, never>;
+
+export const dataRoutes: RouteDefinitions<DataParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../RouteDefinition';
+
+export type FamilyParams = Record<never, never>;
+
+export const familyRoutes: RouteDefinitions<FamilyParams> = {};

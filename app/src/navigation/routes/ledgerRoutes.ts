@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../RouteDefinition';
+
+export type LedgerParams = Record<never, never>;
+
+export const ledgerRoutes: RouteDefinitions<LedgerParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../RouteDefinition';
+
+export type SimulatorParams = Record<never, never>;
+
+export const simulatorRoutes: RouteDefinitions<SimulatorParams> = {};

@@ -1,0 +1,28 @@
+import { Text, type TextProps } from 'react-native';
+import { useAppTheme } from './theme/theme';
+import { textStyles } from './theme/tokens';
+
+const colourNamesByTone = {
+  default: 'onSurface',
+  muted: 'onSurfaceVariant',
+  primary: 'primary',
+  moneyIn: 'moneyIn',
+  moneyOut: 'moneyOut',
+  interest: 'interest',
+  error: 'error',
+} as const;
+
+export type TextTone = keyof typeof colourNamesByTone;
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof textStyles;
+  /** Defaults to `muted` for the `secondary` variant. */
+  tone?: TextTone;
+}
+
+export function AppText({ variant = 'body', tone, style, ...textProps }: AppTextProps) {
+  const { colors } = useAppTheme();
+  const defaultTone = variant === 'secondary' ? 'muted' : 'default';
+  const color = colors[colourNamesByTone[tone ?? defaultTone]];
+  return <Text {...textProps} style={[textStyles[variant], { color }, style]} />;
+}

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenHeader } from './ScreenHeader';
+import { useAppTheme } from './theme/theme';
+import { layout, spacing } from './theme/tokens';
+
+export interface ScreenContentProps {
+  title: string;
+  subtitle?: string;
+  width?: 'form' | 'wide';
+  headerActions?: ReactNode;
+  /** The bottom bar's content, stacked. Use `ButtonRow` for buttons side by side. */
+  actions?: ReactNode;
+  /** Pass `false` when `children` scroll by themselves. They then get no padding. */
+  scrollable?: boolean;
+  children?: ReactNode;
+}
+
+interface ScreenLayoutProps extends ScreenContentProps {
+  onBack?: () => void;
+  banner?: ReactNode;
+  /** Drawn over the bottom of the content, above `actions`. */
+  overlay?: ReactNode;
+}
+
+/** The frame of `Screen`, usable outside a navigator. */
+export function ScreenLayout({
+  title,
+  subtitle,
+  width = 'wide',
+  headerActions,
+  actions,
+  scrollable = true,
+  onBack,
+  banner,
+  overlay,
+  children,
+}: ScreenLayoutProps) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const column = width === 'form' ? styles.formColumn : styles.wideColumn;
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+
+  return (
+    // Edge-to-edge Android does not resize the window for the keyboard, so it needs `padding` as
+    // iOS does. The negative offset removes the bottom inset, which the keyboard covers.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <View role="main" style={[styles.fill, safeArea]}>
+        {banner}
+        <View style={column}>
+          <ScreenHeader title={title} subtitle={subtitle} onBack={onBack} actions={headerActions} />
+        </View>
+        <View style={styles.fill}>
+          {scrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[column, styles.content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, column]}>{children}</View>
+          )}
+          {overlay}
+        </View>
+        {Boolean(actions) && (
+          <View style={[styles.actionBar, { borderTopColor: colors.outlineVariant }]}>
+            <View style={[styles.formColumn, styles.actions]}>{actions}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  formColumn: { width: '100%', maxWidth: layout.formMaxWidth, alignSelf: 'center' },
+  wideColumn: { width: '100%', maxWidth: layout.contentMaxWidth, alignSelf: 'center' },
+  content: {
+    gap: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
+  actionBar: { borderTopWidth: StyleSheet.hairlineWidth },
+  actions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -1,0 +1,36 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { AppText } from './AppText';
+import { layout, spacing } from './theme/tokens';
+
+interface SwitchRowProps {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ label, description, value, onChange, disabled }: SwitchRowProps) {
+  return (
+    <View style={styles.row}>
+      {/* The text extends the switch's touch target, without being a second accessible control. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.text}
+      >
+        <AppText>{label}</AppText>
+        {description !== undefined && <AppText variant="secondary">{description}</AppText>}
+      </Pressable>
+      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1, minHeight: layout.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,36 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useStore, type AnyFormApi } from '@tanstack/react-form';
+import { useRef } from 'react';
+import { useConfirm } from '../ConfirmProvider';
+
+/**
+ * Asks for confirmation before the screen is removed while `form` differs from its default values.
+ * Navigation during the form's `onSubmit` is not confirmed. The returned function disables the
+ * guard, for a screen that closes after deleting its row.
+ */
+export function useDiscardGuard(form: AnyFormApi): () => void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isDisabledRef = useRef(false);
+  const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const canLeave =
+      isDisabledRef.current ||
+      form.store.state.isSubmitting ||
+      (await confirm({
+        title: 'Discard your changes?',
+        message: 'What you typed has not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        destructive: true,
+      }));
+    if (canLeave) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return () => {
+    isDisabledRef.current = true;
+  };
+}
