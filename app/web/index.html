@@ -21,6 +21,8 @@
       type="font/woff2"
       crossorigin
     />
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="stylesheet" href="/page.css" />
     <script type="module" src="/main.tsx"></script>
   </head>

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ChildrenSavings</string>
+    <string name="app_name">Children Savings</string>
 </resources>
