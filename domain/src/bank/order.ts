@@ -1,0 +1,14 @@
+export function compareStrings(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+interface CreatedRow {
+  id: string;
+  createdAt: string;
+}
+
+/** Oldest first. The id breaks ties, so every device shows the same order. */
+export function compareByCreation(left: CreatedRow, right: CreatedRow): number {
+  return compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id);
+}

@@ -1,0 +1,150 @@
+import { type Bank, getTable } from '../bank/bank';
+import { daySchema, idSchema } from '../bank/fields';
+import { findFamily, getFamilyToday } from '../bank/queries';
+import type { TableName } from '../bank/tables';
+import { addDays, type Day } from '../calendar/day';
+import { getFirstDay, getMonth } from '../calendar/month';
+import type { AccountsCommand } from '../interest/interestCommand';
+import { getJobPaymentId } from '../jobs/job';
+import { LIMITS } from '../limits';
+import type { Change } from './change';
+
+/** Every operation needs all rows of these small tables, deleted ones included. */
+export const RESIDENT_TABLES = ['families', 'children', 'accounts'] as const;
+
+/** The rows, beyond RESIDENT_TABLES, that the server loads so that a rule sees all it reads. */
+export interface BankScope {
+  /** Rows by id, deleted or not. */
+  ids: Partial<Record<TableName, string[]>>;
+  /** Tables of which every live row is needed. */
+  liveTables: TableName[];
+  waitingRequests: boolean;
+  /** For these accounts: live transactions after `afterDay`, and live runs from its month on. */
+  ledgers: { accountIds: string[]; afterDay: Day } | null;
+}
+
+export const EMPTY_SCOPE: BankScope = {
+  ids: {},
+  liveTables: [],
+  waitingRequests: false,
+  ledgers: null,
+};
+
+/** As `afterDay`, selects an account's whole history. */
+export const BEFORE_ALL_DAYS = addDays(LIMITS.earliestDay, -1);
+
+const DAY_FIELDS = ['date', 'boughtOn', 'decidedOn', 'nextPayday'];
+
+const LIVE_TABLES: Partial<Record<TableName, TableName[]>> = {
+  schedules: ['schedules'],
+  goals: ['goals'],
+  jobs: ['jobs'],
+  requests: ['goals'],
+  imports: ['imports'],
+};
+
+function listLiveTables({ table, row }: Change): TableName[] {
+  if (table === 'children' && row.deleted) return ['schedules', 'goals', 'jobs', 'requests'];
+  return LIVE_TABLES[table] ?? [];
+}
+
+/** The first of two loads for a batch of changes: what the changes name directly. */
+export function getDirectScope(changes: readonly Change[]): BankScope {
+  const ids: BankScope['ids'] = {};
+  for (const { table, row } of changes) (ids[table] ??= []).push(row.id);
+  const liveTables = [...new Set(changes.flatMap(listLiveTables))];
+  return { ids, liveTables, waitingRequests: 'requests' in ids, ledgers: null };
+}
+
+/** Lists the values of `field` in a change and in the stored row that it addresses. */
+function listValues(bank: Bank, { table, row }: Change, field: string): unknown[] {
+  const stored: Record<string, unknown> | undefined = getTable(bank, table).get(row.id);
+  return [row[field], stored?.[field]].filter((value) => value !== undefined && value !== null);
+}
+
+const keepIds = (values: unknown[]) =>
+  values.flatMap((value) => idSchema.safeParse(value).data ?? []);
+const keepDays = (values: unknown[]) =>
+  values.flatMap((value) => daySchema.safeParse(value).data ?? []);
+
+function listAffectedChildIds(bank: Bank, change: Change): string[] {
+  if (change.table === 'children') return [change.row.id];
+  const imported =
+    change.table === 'imports' ? bank.imports.get(change.row.id)?.accounts : undefined;
+  const accountIds =
+    imported?.map(({ accountId }) => accountId) ?? keepIds(listValues(bank, change, 'accountId'));
+  const ownerIds = accountIds.flatMap((id) => bank.accounts.get(id)?.childId ?? []);
+  return [...ownerIds, ...keepIds(listValues(bank, change, 'childId'))];
+}
+
+function listAffectedDays(bank: Bank, change: Change): Day[] {
+  const { table, row } = change;
+  if (row.deleted && (table === 'children' || table === 'imports')) return [BEFORE_ALL_DAYS];
+  const run = table === 'interestRuns' ? bank.interestRuns.get(row.id) : undefined;
+  if (run) return [getFirstDay(run.month)];
+  const backPayStart = table === 'schedules' ? [row.startDate] : [];
+  return keepDays([
+    ...backPayStart,
+    ...DAY_FIELDS.flatMap((field) => listValues(bank, change, field)),
+  ]);
+}
+
+function listDependentIds(bank: Bank, changes: readonly Change[]): BankScope['ids'] {
+  const ids: BankScope['ids'] = {};
+  const addId = (table: TableName, id: string) => (ids[table] ??= []).push(id);
+  for (const change of changes) {
+    for (const id of keepIds(listValues(bank, change, 'counterpartId'))) addId('transactions', id);
+    for (const id of keepIds(listValues(bank, change, 'jobId'))) {
+      addId('jobs', id);
+      // The job is not loaded yet, so the payment id is derived for both values of `repeat`.
+      for (const week of keepDays(listValues(bank, change, 'week'))) {
+        addId('transactions', getJobPaymentId({ id, repeat: 'ONCE' }, week));
+        addId('transactions', getJobPaymentId({ id, repeat: 'WEEKLY' }, week));
+      }
+    }
+  }
+  return ids;
+}
+
+/** The second load: what depends on the stored rows in `bank`, which holds the direct scope. */
+export function getDependentScope(
+  bank: Bank,
+  changes: readonly Change[],
+  nowMs: number,
+): BankScope {
+  if (!findFamily(bank)) return EMPTY_SCOPE;
+  const childIds = new Set(changes.flatMap((change) => listAffectedChildIds(bank, change)));
+  const accountIds = [...bank.ledgers.values()]
+    .filter(({ account }) => childIds.has(account.childId))
+    .map(({ account }) => account.id);
+
+  // A change of time zone in the same batch can move "today" back by up to two days.
+  const movesZone = changes.some(({ row }) => 'timeZone' in row);
+  const today = addDays(getFamilyToday(bank, nowMs), movesZone ? -2 : 0);
+  const days = changes.flatMap((change) => listAffectedDays(bank, change));
+  const afterDay = days.reduce((earliest, day) => (day < earliest ? day : earliest), today);
+
+  const ledgers = accountIds.length > 0 ? { accountIds, afterDay } : null;
+  return { ...EMPTY_SCOPE, ids: listDependentIds(bank, changes), ledgers };
+}
+
+/** The scope of RUN, CATCH_UP and RECALCULATE. It includes the schedules to settle beforehand. */
+export function getInterestScope({ type, accountIds, month }: AccountsCommand): BankScope {
+  const afterDay = type === 'CATCH_UP' ? BEFORE_ALL_DAYS : addDays(getFirstDay(month), -1);
+  return {
+    ...EMPTY_SCOPE,
+    liveTables: ['schedules'],
+    ledgers: { accountIds: [...accountIds], afterDay },
+  };
+}
+
+/** The second load of a correction: like `getDependentScope`, widened to whole months. */
+export function getCorrectionScope(bank: Bank, change: Change, nowMs: number): BankScope {
+  const scope = getDependentScope(bank, [change], nowMs);
+  if (!scope.ledgers) return scope;
+  const { accountIds, afterDay } = scope.ledgers;
+  return {
+    ...getInterestScope({ type: 'RECALCULATE', accountIds, month: getMonth(afterDay) }),
+    ids: scope.ids,
+  };
+}

@@ -1,0 +1,16 @@
+import * as z from 'zod';
+import { amountFields, daySchema, idSchema, rowFields } from '../bank/fields';
+import { createNameSchema } from '../bank/text';
+import { LIMITS } from '../limits';
+
+export const goalSchema = z.object({
+  ...rowFields,
+  childId: idSchema,
+  name: createNameSchema(LIMITS.titleLength, 'Enter a name for the goal'),
+  emoji: createNameSchema(LIMITS.emojiLength, 'Choose a picture'),
+  ...amountFields,
+  position: z.number().min(-1e9).max(1e9).describe('Lower comes first. May be fractional'),
+  boughtOn: daySchema.nullable().describe('Setting it withdraws the price from Savings'),
+});
+
+export type Goal = z.infer<typeof goalSchema>;

@@ -1,0 +1,101 @@
+import type { Bank } from '../bank/bank';
+import { getFamilyToday, getLedger } from '../bank/queries';
+import { mergeRows } from '../bank/tables';
+import { getLastCompletedMonth, getMonth, type Month } from '../calendar/month';
+import { stageChange } from '../changes/decideChange';
+import {
+  checkDraft,
+  createDraft,
+  type Draft,
+  listEarliestChangedDays,
+  stageRows,
+} from '../changes/draft';
+import { isRefusal, type Refusal, refuse } from '../changes/refusal';
+import type { ChangeContext } from '../changes/tableRule';
+import { isMonthClosed, type Ledger } from '../ledger/ledger';
+import { getFirstMonth } from '../ledger/summaries';
+import type { AccountsCommand, InterestCommand } from './interestCommand';
+import { replayLedger, type ReplayPlan, type RunChange } from './replayLedger';
+
+export interface InterestContext extends ChangeContext {
+  createId: () => string;
+}
+
+export interface InterestDecision extends Draft {
+  /** By account, oldest month first. */
+  runChanges: RunChange[];
+}
+
+function planReplay(ledger: Ledger, type: AccountsCommand['type'], month: Month): ReplayPlan {
+  switch (type) {
+    case 'RUN':
+      return { ledger, fromMonth: month, calculateThrough: month, redoRuns: false };
+    case 'RECALCULATE':
+      return { ledger, fromMonth: month, calculateThrough: null, redoRuns: true };
+    case 'CATCH_UP': {
+      const firstMonth = getFirstMonth(ledger);
+      const calculateThrough = firstMonth === null ? null : month;
+      return { ledger, fromMonth: firstMonth ?? month, calculateThrough, redoRuns: true };
+    }
+  }
+}
+
+function replayPlans(
+  bank: Bank,
+  draft: Draft,
+  plans: ReplayPlan[],
+  context: InterestContext,
+): InterestDecision | Refusal {
+  const posting = { timestamp: new Date(context.nowMs).toISOString(), createId: context.createId };
+  const replays = plans.map((plan) => replayLedger(draft.bank, plan, posting));
+  const checked = checkDraft(bank, stageRows(draft, mergeRows(replays.map(({ rows }) => rows))));
+  if (isRefusal(checked)) return checked;
+  return { ...checked, runChanges: replays.flatMap(({ runChanges }) => runChanges) };
+}
+
+function decideCorrection(bank: Bank, change: unknown, context: InterestContext) {
+  const draft = stageChange(bank, change, context, { isCorrection: true });
+  if (isRefusal(draft)) return draft;
+  const plans = listEarliestChangedDays(bank, draft).map(({ ledger, day }) =>
+    planReplay(ledger, 'RECALCULATE', getMonth(day)),
+  );
+  return replayPlans(bank, draft, plans, context);
+}
+
+/** Lists those of `accountIds` whose `month` is closed: the body of a 409 reply. */
+export function listCalculatedAccountIds(
+  bank: Bank,
+  accountIds: readonly string[],
+  month: Month,
+): string[] {
+  return [...new Set(accountIds)].filter((id) => isMonthClosed(getLedger(bank, id), month));
+}
+
+/**
+ * Returns the rows that `command` writes, or a refusal. The server posts the result; the app calls
+ * it with the same arguments for a preview. Balances are checked once, after all months.
+ */
+export function decideInterestCommand(
+  bank: Bank,
+  command: InterestCommand,
+  context: InterestContext,
+): InterestDecision | Refusal {
+  if (context.actor.role === 'CHILD') return refuse('FORBIDDEN');
+  if (command.type === 'CORRECT') return decideCorrection(bank, command.change, context);
+
+  const accountIds = [...new Set(command.accountIds)];
+  if (!accountIds.every((id) => bank.ledgers.has(id))) return refuse('NOT_FOUND', 'accountIds');
+  if (command.month > getLastCompletedMonth(getFamilyToday(bank, context.nowMs))) {
+    return refuse('MONTH_NOT_COMPLETE', 'month');
+  }
+  if (
+    command.type === 'RUN' &&
+    listCalculatedAccountIds(bank, accountIds, command.month).length > 0
+  ) {
+    return refuse('ALREADY_CALCULATED');
+  }
+  const plans = accountIds.map((id) =>
+    planReplay(getLedger(bank, id), command.type, command.month),
+  );
+  return replayPlans(bank, createDraft(bank), plans, context);
+}

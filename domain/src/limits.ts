@@ -1,0 +1,22 @@
+/** Every bound that the domain enforces. Amounts are in mills (thousandths of the major unit). */
+export const LIMITS = {
+  bankNameLength: 40,
+  childNameLength: 30,
+  memberNameLength: 30,
+  titleLength: 40,
+  noteLength: 100,
+  emojiLength: 16,
+  childCount: 12,
+  schedulesPerChild: 10,
+  openGoalsPerChild: 50,
+  waitingRequestsPerChild: 50,
+  openJobCount: 200,
+  familyRowCount: 1_000_000,
+  amountMills: 1_000_000_000,
+  /** Keeps the sum of all 24 balances of a family below `Number.MAX_SAFE_INTEGER`. */
+  balanceMills: 100_000_000_000_000,
+  annualRatePercent: 20,
+  teachingRatePercent: 10,
+  earliestDay: '1990-01-01',
+  changesPerBatch: 500,
+} as const;
