@@ -22,9 +22,8 @@ export function AmountText({
   tone,
   ...textProps
 }: AmountTextProps) {
-  const { formatMoney } = useFormat();
+  const { formatMoney, formatSignedMoney } = useFormat();
   const hasSign = signed && mills !== 0;
-  const sign = mills > 0 ? '+' : '−';
   const signTone = mills > 0 ? 'moneyIn' : 'moneyOut';
   return (
     <AppText
@@ -33,7 +32,7 @@ export function AmountText({
       maxFontSizeMultiplier={maxFontScalesBySize[size]}
       {...textProps}
     >
-      {hasSign ? sign + formatMoney(Math.abs(mills)) : formatMoney(mills)}
+      {signed ? formatSignedMoney(mills) : formatMoney(mills)}
     </AppText>
   );
 }

@@ -1,17 +1,38 @@
-import { createContext, useContext } from 'react';
+import { formatDay, formatMonth } from '@bank/domain/calendar/formatDate';
+import {
+  formatMoney,
+  formatSignedMoney,
+  getCurrencySymbol,
+  type MoneyFormat,
+} from '@bank/domain/money/formatMoney';
+import type { Mills } from '@bank/domain/money/mills';
+import { createContext, useContext, useMemo, type ReactNode } from 'react';
 
-/** Formatting in the device's locale and the family's currency. */
-interface Format {
-  locale: string;
-  currency: string;
-  currencySymbol: string;
-  formatMoney: (mills: number) => string;
-  formatDay: (day: string) => string;
-  formatMonth: (month: string) => string;
+function createFormat(moneyFormat: MoneyFormat) {
+  return {
+    ...moneyFormat,
+    currencySymbol: getCurrencySymbol(moneyFormat),
+    formatMoney: (mills: Mills) => formatMoney(mills, moneyFormat),
+    formatSignedMoney: (mills: Mills) => formatSignedMoney(mills, moneyFormat),
+    formatDay,
+    formatMonth,
+  };
 }
+
+export type Format = ReturnType<typeof createFormat>;
 
 const FormatContext = createContext<Format | null>(null);
 
+export function FormatProvider({
+  locale,
+  currency,
+  children,
+}: MoneyFormat & { children: ReactNode }) {
+  const format = useMemo(() => createFormat({ locale, currency }), [locale, currency]);
+  return <FormatContext value={format}>{children}</FormatContext>;
+}
+
+/** Formatters for the device's locale and the family's currency. The result is a `MoneyFormat`. */
 export function useFormat(): Format {
   const format = useContext(FormatContext);
   if (format === null) {

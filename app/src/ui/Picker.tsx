@@ -47,7 +47,7 @@ export function Picker<Value extends string>({
   );
 }
 
-function PickerDialog<Value extends string>({
+export function PickerDialog<Value extends string>({
   label,
   options,
   value,
