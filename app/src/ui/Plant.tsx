@@ -88,7 +88,7 @@ function Flower() {
           rx={6.5}
           ry={8.5}
           transform={`rotate(${angle})`}
-          fill={colors.primary}
+          fill={colors.petal}
         />
       ))}
       <Circle r={7} fill={colors.sun} />

@@ -10,7 +10,7 @@ const SUNDAY_FIRST_LOCALE = /-(BR|CA|CO|HK|ID|IL|IN|JP|KR|MX|PE|PH|PK|SA|SG|TH|T
 const CALENDAR_LOCALE = 'en';
 registerTranslation(CALENDAR_LOCALE, en);
 
-interface CalendarDialogProps {
+export interface CalendarDialogProps {
   day?: string;
   min?: string;
   max?: string;

@@ -1,7 +1,7 @@
 type Channels = [red: number, green: number, blue: number];
 
 /** WCAG 2 level AA for body text. */
-export const MIN_CONTRAST_RATIO = 4.5;
+const MIN_CONTRAST_RATIO = 4.5;
 
 const MIX_STEP_COUNT = 50;
 
