@@ -1,0 +1,12 @@
+import { ACCOUNT_NAMES, type AccountType } from './account';
+import { KIND_NAMES, type Transaction } from './transaction';
+
+/** Names the kind of a transaction in an account of `accountType`, such as "Moved to Savings". */
+export function describeKind(
+  { kind, counterpartId }: Pick<Transaction, 'kind' | 'counterpartId'>,
+  accountType: AccountType,
+): string {
+  if (counterpartId === null) return KIND_NAMES[kind];
+  const otherAccountName = ACCOUNT_NAMES[accountType === 'SAVINGS' ? 'EVERYDAY' : 'SAVINGS'];
+  return `Moved ${kind === 'WITHDRAWAL' ? 'to' : 'from'} ${otherAccountName}`;
+}
