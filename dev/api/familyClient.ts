@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CHILD_COLOURS } from '@bank/domain/family/childColours';
 import type { ApiClient } from './apiClient';
 
 const MAX_BATCH_SIZE = 500;
@@ -86,7 +87,9 @@ export async function createFamily(client: ApiClient, fields?: Fields): Promise<
         everydayAccountId: randomUUID(),
         savingsAccountId: randomUUID(),
       };
-      await upsertRows(client, 'children', [{ name, colour: '#3f8f45', ...childFields, ...ids }]);
+      await upsertRows(client, 'children', [
+        { name, colour: CHILD_COLOURS[0].hex, ...childFields, ...ids },
+      ]);
       return ids;
     },
     addTransactions(transactions) {
