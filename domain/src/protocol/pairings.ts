@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { idSchema } from '../bank/fields';
+import { deviceNameSchema } from './auth';
+
+/** Crockford's base 32, which omits the letters that look like digits. */
+export const PAIRING_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+/** 60 bits. A guess is compared with every unused code on the server, so 8 digits are too few. */
+export const PAIRING_CODE_LENGTH = 12;
+
+export const PAIRING_LIFETIME_MINUTES = 10;
+
+/** Removes separators, converts to upper case, and reads O as 0 and I or L as 1. */
+export function normalizePairingCode(text: string): string {
+  return text
+    .toUpperCase()
+    .replace(/[^0-9A-Z]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+}
+
+/** `K7QM2XPD9RTA` gives "K7QM-2XPD-9RTA". */
+export function formatPairingCode(code: string): string {
+  return code.replace(/(.{4})(?=.)/g, '$1-');
+}
+
+export const pairingRequestSchema = z.object({ childId: idSchema });
+
+export const pairingResponseSchema = z.object({ code: z.string() });
+
+export const pairingTokenRequestSchema = z.object({
+  code: z.string().max(64).overwrite(normalizePairingCode),
+  deviceName: deviceNameSchema,
+});
