@@ -1,0 +1,23 @@
+import type { MoneyFormat } from '../money/formatMoney';
+import type { Mills } from '../money/mills';
+
+// Hermes on iOS has no compact notation.
+const ABBREVIATIONS = [
+  { minimum: 1e9, divisor: 1e9, suffix: 'B' },
+  { minimum: 1e6, divisor: 1e6, suffix: 'M' },
+  { minimum: 1e5, divisor: 1e3, suffix: 'k' },
+];
+
+/** Returns a formatter of short axis labels, such as "€50", "€1,500" and "€2.5M". */
+export function createAxisMoneyFormatter({ currency, locale }: MoneyFormat) {
+  const digits = { minimumFractionDigits: 0, maximumFractionDigits: 1 };
+  const formatter = new Intl.NumberFormat(locale, { style: 'currency', currency, ...digits });
+  return (mills: Mills): string => {
+    const units = mills / 1000;
+    const abbreviation = ABBREVIATIONS.find(({ minimum }) => units >= minimum);
+    if (!abbreviation) return formatter.format(units);
+    const { divisor, suffix } = abbreviation;
+    const number = new Intl.NumberFormat(locale, digits).format(units / divisor);
+    return formatter.format(units / divisor).replace(number, number + suffix);
+  };
+}

@@ -1,0 +1,61 @@
+import { type Mills, toMills } from '../money/mills';
+import { listMoneyTicks } from './chartLayout';
+import { findRoundAmount } from './roundAmounts';
+import type { ScenarioBaseline } from './scenario';
+import type { WhatIf } from './whatIf';
+
+const AMOUNT_STOP_COUNT = 40;
+const GUESS_STOP_COUNT = 100;
+const MIN_WEEKLY_MAXIMUM_MINOR = 2_000;
+const WEEKLY_MAXIMUM_MULTIPLIER = 4;
+const WEEKS_PER_YEAR = 52;
+
+/** Percent a year. From 12 on they are round monthly rates, up to the teaching rate's limit. */
+const RATE_STOPS = [0, 1, 2, 3, 4, 5, 6, 8, 10, 12, 18, 24, 36, 48, 60, 72, 96, 120];
+
+const YEAR_STOPS = Array.from({ length: 19 }, (_, index) => (index + 2) * 12);
+const HORIZON_STOPS = [3, 6, 9, 12, 18, ...YEAR_STOPS];
+
+function insertStop(stops: readonly number[], value: number): number[] {
+  return [...new Set([...stops, value])].sort((left, right) => left - right);
+}
+
+/** Lists round amounts from zero, and `maxMills` itself. */
+function listAmountStops(maxMills: Mills, stopCount: number, unitMills: Mills): Mills[] {
+  const stepMills = findRoundAmount(maxMills / stopCount, unitMills);
+  const length = Math.ceil(maxMills / stepMills);
+  return [...Array.from({ length }, (_, index) => index * stepMills), maxMills];
+}
+
+/** Lists the values of each slider in ascending order. The child's real values are among them. */
+export function listSliderStops(baseline: ScenarioBaseline) {
+  const { averageWeeklyMills, balanceMills, currentTerms } = baseline;
+  const unitMills = toMills(1, currentTerms.roundingScale);
+  const maxWeeklyMills = findRoundAmount(
+    Math.max(
+      MIN_WEEKLY_MAXIMUM_MINOR * unitMills,
+      WEEKLY_MAXIMUM_MULTIPLIER * averageWeeklyMills,
+      balanceMills / WEEKS_PER_YEAR,
+    ),
+    unitMills,
+  );
+  const weeklyStops = listAmountStops(maxWeeklyMills, AMOUNT_STOP_COUNT, unitMills);
+  return {
+    weeklyMills: insertStop(weeklyStops, averageWeeklyMills),
+    purchaseMills: listAmountStops(balanceMills, AMOUNT_STOP_COUNT, unitMills),
+    baseRate: insertStop(RATE_STOPS, currentTerms.baseRate),
+    monthCount: HORIZON_STOPS,
+  };
+}
+
+/**
+ * Lists the possible guesses. The largest is 1.2 to 2.1 times the answer before rounding, chosen by
+ * the answer's last digit, so that the range does not disclose the answer.
+ */
+export function listGuessStops({ currentTerms }: ScenarioBaseline, whatIf: WhatIf): Mills[] {
+  const unitMills = toMills(1, currentTerms.roundingScale);
+  const answerMills = whatIf.finalMills.withInterest;
+  const lastDigit = Math.round(answerMills / unitMills) % 10;
+  const maxMills = Math.max(...listMoneyTicks(answerMills * (1.2 + lastDigit / 10)));
+  return listAmountStops(maxMills, GUESS_STOP_COUNT, unitMills);
+}
