@@ -1,0 +1,33 @@
+import { listOpenGoals } from '../../src/bank/queries';
+import { TestBank } from '../support/TestBank';
+
+let family;
+
+beforeEach(() => {
+  family = new TestBank();
+  family.lodge(family.ava.savings, 5000);
+});
+
+const addGoal = (name, amountMinor) =>
+  family.save('goals', { childId: family.ava.id, name, emoji: '🎁', amountMinor });
+const buyGoal = (id) => family.submit('goals', { id, boughtOn: family.today });
+
+test('a new goal comes last in priority', () => {
+  addGoal('Kite', 2000);
+  addGoal('Bike', 20_000);
+  expect(listOpenGoals(family.bank, family.ava.id).map(({ name }) => name)).toEqual([
+    'Kite',
+    'Bike',
+  ]);
+});
+
+test('two parents recording the purchase withdraw once', () => {
+  const id = addGoal('Kite', 2000);
+  buyGoal(id);
+  buyGoal(id);
+  expect(family.getBalanceMinor(family.ava.savings)).toBe(3000);
+});
+
+test('a goal cannot be bought before Savings covers it', () => {
+  expect(buyGoal(addGoal('Bike', 20_000)).reason).toBe('NOT_ENOUGH_MONEY');
+});

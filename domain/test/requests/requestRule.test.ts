@@ -1,0 +1,154 @@
+import { listOpenGoals } from '../../src/bank/queries';
+import { getJobRequestId } from '../../src/jobs/job';
+import { LIMITS } from '../../src/limits';
+import { TestBank } from '../support/TestBank';
+
+const THIS_WEEK = '2024-06-10';
+const EARLIER = '2024-06-15T11:00:00.000Z';
+
+let family;
+let avaActor;
+
+beforeEach(() => {
+  family = new TestBank();
+  avaActor = { id: family.ava.id, role: 'CHILD' };
+  family.lodge(family.ava.everyday, 1000);
+});
+
+const getBalances = () => [
+  family.getBalanceMinor(family.ava.everyday),
+  family.getBalanceMinor(family.ava.savings),
+];
+const addRequest = (fields = {}) =>
+  family.save(
+    'requests',
+    { childId: family.ava.id, kind: 'SPEND', amountMinor: 300, note: 'Kite', ...fields },
+    avaActor,
+  );
+const setStatus = (id, status, fields = {}) => family.submit('requests', { id, status, ...fields });
+
+describe('a request', () => {
+  test('changes no balance while it waits', () => {
+    addRequest();
+    expect(getBalances()).toEqual([1000, 0]);
+  });
+
+  test.each([
+    ['SPEND', [700, 0]],
+    ['SAVE', [700, 300]],
+  ])('to %s leaves %j when two parents approve it', (kind, expected) => {
+    const id = addRequest({ kind });
+    setStatus(id, 'APPROVED');
+    expect(setStatus(id, 'APPROVED', { updatedAt: EARLIER }).ok).toBe(true);
+    expect(getBalances()).toEqual(expected);
+  });
+
+  test('for a goal adds the goal when approved', () => {
+    setStatus(addRequest({ kind: 'GOAL', emoji: '🪁' }), 'APPROVED');
+    expect(listOpenGoals(family.bank, family.ava.id)).toMatchObject([
+      { name: 'Kite', emoji: '🪁', amountMinor: 300 },
+    ]);
+  });
+
+  test('cannot be approved beyond the balance', () => {
+    expect(setStatus(addRequest({ amountMinor: 1001 }), 'APPROVED').reason).toBe(
+      'NOT_ENOUGH_MONEY',
+    );
+  });
+
+  test('cannot be declined after its approval', () => {
+    const id = addRequest();
+    setStatus(id, 'APPROVED');
+    expect(setStatus(id, 'DECLINED').reason).toBe('ALREADY_DECIDED');
+  });
+
+  test('stays declined when an older approval arrives', () => {
+    const id = addRequest();
+    setStatus(id, 'DECLINED');
+    expect(setStatus(id, 'APPROVED', { updatedAt: EARLIER }).reason).toBe('ALREADY_DECIDED');
+  });
+});
+
+describe('a child', () => {
+  test('cannot approve a request', () => {
+    expect(
+      family.submit('requests', { id: addRequest(), status: 'APPROVED' }, avaActor).reason,
+    ).toBe('FORBIDDEN');
+  });
+
+  test('cannot raise the amount of a waiting request', () => {
+    expect(family.submit('requests', { id: addRequest(), amountMinor: 900 }, avaActor).reason).toBe(
+      'INVALID',
+    );
+  });
+
+  test("cannot ask in a sibling's name", () => {
+    expect(() => addRequest({ childId: family.addChild('Ben').id })).toThrow('FORBIDDEN');
+  });
+
+  test('cannot exceed the limit of waiting requests', () => {
+    for (let count = 0; count < LIMITS.waitingRequestsPerChild; count++) addRequest();
+    expect(() => addRequest()).toThrow('LIMIT_REACHED');
+  });
+});
+
+describe('a job', () => {
+  function addJob(repeat) {
+    const id = family.save('jobs', { title: 'Dishes', amountMinor: 150, repeat });
+    return family.bank.jobs.get(id);
+  }
+
+  function createClaim(job, week = THIS_WEEK, childId = family.ava.id) {
+    return { id: getJobRequestId(job, childId, week), childId, kind: 'JOB', jobId: job.id, week };
+  }
+
+  const tickJob = (claim) => family.submit('requests', { ...claim, status: 'APPROVED' });
+
+  test("pays once for a child's Done and a parent's earlier offline tick", () => {
+    const claim = createClaim(addJob('WEEKLY'));
+    family.save('requests', claim, avaActor);
+    tickJob({ ...claim, updatedAt: EARLIER });
+    setStatus(claim.id, 'APPROVED');
+    expect(getBalances()).toEqual([1150, 0]);
+  });
+
+  test("stays approved when the child's Done arrives after the tick", () => {
+    const claim = createClaim(addJob('WEEKLY'));
+    tickJob(claim);
+    family.save('requests', claim, avaActor);
+    expect(family.bank.requests.get(claim.id).status).toBe('APPROVED');
+  });
+
+  test('pays its own amount, whatever the child sends', () => {
+    const id = family.save(
+      'requests',
+      { ...createClaim(addJob('WEEKLY')), amountMinor: 9900 },
+      avaActor,
+    );
+    expect(family.bank.requests.get(id).amountMinor).toBe(150);
+  });
+
+  test.each([
+    ['WEEKLY', 1300],
+    ['ONCE', 1150],
+  ])('that repeats %s leaves %d after ticks in two weeks', (repeat, expected) => {
+    const job = addJob(repeat);
+    tickJob(createClaim(job, '2024-06-03'));
+    tickJob(createClaim(job));
+    expect(getBalances()).toEqual([expected, 0]);
+  });
+
+  test('for any child pays only the first of two who claim it', () => {
+    const job = addJob('WEEKLY');
+    const id = family.save('requests', createClaim(job), avaActor);
+    tickJob(createClaim(job, THIS_WEEK, family.addChild('Ben').id));
+    expect(setStatus(id, 'APPROVED').reason).toBe('ALREADY_PAID');
+  });
+
+  test('can be marked Done again after a decline', () => {
+    const claim = createClaim(addJob('WEEKLY'));
+    setStatus(family.save('requests', claim, avaActor), 'DECLINED', { reply: 'Dry them too' });
+    family.save('requests', claim, avaActor);
+    expect(family.bank.requests.get(claim.id)).toMatchObject({ status: 'WAITING', reply: '' });
+  });
+});
