@@ -5,11 +5,12 @@ import { Icon } from './Icon';
 import { useAppTheme, type AppTheme } from './theme/theme';
 import { layout, smallLeafShape, spacing } from './theme/tokens';
 
-type ButtonVariant = 'primary' | 'tonal' | 'outlined' | 'text' | 'danger';
+type ButtonVariant = 'primary' | 'tonal' | 'surface' | 'outlined' | 'text' | 'danger';
 
 export interface ButtonProps {
   label: string;
   onPress: () => void;
+  /** `surface` replaces `tonal` on a tinted card. */
   variant?: ButtonVariant;
   icon?: string;
   disabled?: boolean;
@@ -31,6 +32,7 @@ function getButtonColours({ colors }: AppTheme, variant: ButtonVariant, disabled
   const coloursByVariant = {
     primary: { fill: colors.primary, border: TRANSPARENT, content: colors.onPrimary },
     tonal: { fill: colors.primaryContainer, border: TRANSPARENT, content: colors.primary },
+    surface: { fill: colors.surface, border: TRANSPARENT, content: colors.primary },
     outlined: { fill: TRANSPARENT, border: colors.primary, content: colors.primary },
     text: { fill: TRANSPARENT, border: TRANSPARENT, content: colors.primary },
     danger: { fill: TRANSPARENT, border: colors.error, content: colors.error },
@@ -54,7 +56,7 @@ export function Button({
     <TouchableRipple
       borderless
       role="button"
-      aria-label={accessibilityLabel ?? label}
+      aria-label={accessibilityLabel}
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}

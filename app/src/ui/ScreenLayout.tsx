@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Notice } from './Notice';
 import { ScreenHeader } from './ScreenHeader';
 import { useAppTheme } from './theme/theme';
 import { layout, spacing } from './theme/tokens';
@@ -12,6 +13,8 @@ export interface ScreenContentProps {
   headerActions?: ReactNode;
   /** The bottom bar's content, stacked. Use `ButtonRow` for buttons side by side. */
   actions?: ReactNode;
+  /** Why the main action failed. It is shown in the bottom bar, so it cannot scroll out of view. */
+  errorMessage?: string;
   /** Pass `false` when `children` scroll by themselves. They then get no padding. */
   scrollable?: boolean;
   children?: ReactNode;
@@ -31,6 +34,7 @@ export function ScreenLayout({
   width = 'wide',
   headerActions,
   actions,
+  errorMessage,
   scrollable = true,
   onBack,
   banner,
@@ -75,7 +79,10 @@ export function ScreenLayout({
         </View>
         {Boolean(actions) && (
           <View style={[styles.actionBar, { borderTopColor: colors.outlineVariant }]}>
-            <View style={[styles.formColumn, styles.actions]}>{actions}</View>
+            <View style={[styles.formColumn, styles.actions]}>
+              {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
+              {actions}
+            </View>
           </View>
         )}
       </View>

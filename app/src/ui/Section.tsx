@@ -7,10 +7,12 @@ interface SectionProps {
   title: string;
   /** A control beside the title. */
   action?: ReactNode;
+  /** The space between children: `none` for list rows, `lg` for form fields. */
+  gap?: 'none' | 'sm' | 'lg';
   children: ReactNode;
 }
 
-export function Section({ title, action, children }: SectionProps) {
+export function Section({ title, action, gap = 'sm', children }: SectionProps) {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
@@ -19,7 +21,7 @@ export function Section({ title, action, children }: SectionProps) {
         </AppText>
         {action}
       </View>
-      {children}
+      <View style={{ gap: gap === 'none' ? 0 : spacing[gap] }}>{children}</View>
     </View>
   );
 }

@@ -30,6 +30,7 @@ const paperSettings = {
   ),
 };
 
+/** `PaperProvider` also provides the safe-area insets. */
 export function AppThemeProvider({ children }: { children: ReactNode }) {
   const isDark = useColorScheme() === 'dark';
   return (

@@ -51,3 +51,8 @@ export function mixUntilReadable(source: string, target: string, counterparts: s
   }
   return target;
 }
+
+/** Returns white where it is readable on `fill`. Black is readable on every other colour. */
+export function getTextColourOn(fill: string): string {
+  return getContrastRatio(fill, '#FFFFFF') >= MIN_CONTRAST_RATIO ? '#FFFFFF' : '#000000';
+}
