@@ -1,0 +1,8 @@
+import { nodeJestPreset } from '../test/nodeJestPreset.js';
+
+export default {
+  ...nodeJestPreset,
+  displayName: 'server',
+  testMatch: ['<rootDir>/test/**/*.test.ts'],
+  testTimeout: 30_000,
+};

@@ -1,0 +1,20 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Clock } from './clock';
+import type { Db } from './database/Tables';
+import type { ServerLimits } from './limits';
+import type { LiveUpdates } from './live/startLiveUpdates';
+import type { AccessTokens } from './sessions/accessTokens';
+import type { CodeSender } from './signIn/CodeSender';
+
+/** The dependencies that `createServer` hands to every use case. */
+export interface ServerContext {
+  db: Db;
+  clock: Clock;
+  codeSender: CodeSender;
+  accessTokens: AccessTokens;
+  liveUpdates: LiveUpdates;
+  limits: ServerLimits;
+  log: FastifyBaseLogger;
+  /** Returns a keyed hash, so that a copy of the database alone cannot confirm a guess of `text`. */
+  hashSecret(text: string): string;
+}

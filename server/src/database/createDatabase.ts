@@ -1,0 +1,46 @@
+import { userInfo } from 'node:os';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { createPreparingPool } from './createPreparingPool';
+import type { Db, Tables } from './Tables';
+
+export interface Database {
+  db: Db;
+  /** Creates an unconnected client outside the pool, for LISTEN. */
+  createClient(): pg.Client;
+  close(): Promise<void>;
+}
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const parsers = new pg.TypeOverrides();
+  // By default `pg` turns a date into local midnight, which is the previous day in UTC east of Greenwich.
+  parsers.setTypeParser(pg.types.builtins.DATE, String);
+  parsers.setTypeParser(pg.types.builtins.INT8, Number);
+  parsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  return parsers;
+}
+
+export function createDatabase(url: string, poolSize = 10): Database {
+  // `pg` reads its default user from $USER, which may be unset. psql asks the operating system.
+  if (!new URL(url).username) pg.defaults.user ||= userInfo().username;
+
+  const config: pg.ClientConfig = {
+    connectionString: url,
+    types: createTypeParsers(),
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+    connectionTimeoutMillis: 10_000,
+    query_timeout: 300_000,
+    // Releases a family's lock when the process that holds it has lost its connection silently.
+    idle_in_transaction_session_timeout: 60_000,
+  };
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: createPreparingPool({ ...config, max: poolSize }) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return {
+    db,
+    createClient: () => new pg.Client({ ...config, query_timeout: 10_000 }),
+    close: () => db.destroy(),
+  };
+}

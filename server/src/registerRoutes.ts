@@ -1,0 +1,19 @@
+import { registerDeleteFamilyRoute } from './family/registerDeleteFamilyRoute';
+import type { Api } from './http/Api';
+import { registerHealthRoute } from './http/registerHealthRoute';
+import { registerOpenApiRoute } from './http/openApi';
+import { registerInterestRoutes } from './interest/registerInterestRoutes';
+import { registerLiveRoute } from './live/registerLiveRoute';
+import type { ServerContext } from './ServerContext';
+import { registerSignInRoutes } from './signIn/registerSignInRoutes';
+import { registerSyncRoutes } from './sync/registerSyncRoutes';
+
+export function registerRoutes(api: Api, context: ServerContext): void {
+  registerHealthRoute(api, context);
+  registerOpenApiRoute(api);
+  registerSignInRoutes(api, context);
+  registerSyncRoutes(api, context);
+  registerLiveRoute(api, context);
+  registerInterestRoutes(api, context);
+  registerDeleteFamilyRoute(api, context);
+}

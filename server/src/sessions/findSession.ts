@@ -1,0 +1,61 @@
+import type { Actor } from '@bank/domain/family/actor';
+import { DAY_MS, MINUTE_MS } from '../clock';
+import { executeSql } from '../database/executeSql';
+import type { ServerContext } from '../ServerContext';
+import type { TokenClaims } from './accessTokens';
+
+export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+/** Keeps most requests free of a write to the session's row. */
+const RENEWAL_INTERVAL_MS = 10 * MINUTE_MS;
+
+export interface Session {
+  id: string;
+  actor: Actor;
+  /** Null on a child's device. */
+  user: { id: string; email: string } | null;
+  /** Null until the user has set up or joined a family. */
+  familyId: string | null;
+}
+
+interface SessionRow {
+  lastUsedAt: Date;
+  email: string | null;
+  familyId: string | null;
+  role: Actor['role'];
+}
+
+const SESSION_SQL = `
+  select sessions.last_used_at, users.email,
+    coalesce(members.family_id, sessions.family_id) as family_id,
+    case when sessions.child_id is null then coalesce(members.role, 'OWNER') else 'CHILD' end as role
+  from sessions
+  left join users on users.id = sessions.user_id
+  left join members on members.id = sessions.user_id and not members.deleted
+  where sessions.id = $1 and coalesce(sessions.user_id, sessions.child_id) = $2`;
+
+/** Resolves verified `claims` to who is asking, and renews the session. Null once it has ended. */
+export async function findSession(
+  { db, clock }: ServerContext,
+  claims: TokenClaims,
+): Promise<Session | null> {
+  const [row] = await executeSql<SessionRow>(db, SESSION_SQL, [claims.sid, claims.sub]);
+  if (!row) return null;
+
+  const now = clock.now();
+  const idleMs = now.getTime() - row.lastUsedAt.getTime();
+  if (idleMs >= SESSION_IDLE_TIMEOUT_MS) return null;
+  if (idleMs >= RENEWAL_INTERVAL_MS) {
+    await db
+      .updateTable('sessions')
+      .set({ lastUsedAt: now })
+      .where('id', '=', claims.sid)
+      .execute();
+  }
+
+  return {
+    id: claims.sid,
+    actor: { id: claims.sub, role: row.role },
+    user: row.email === null ? null : { id: claims.sub, email: row.email },
+    familyId: row.familyId,
+  };
+}

@@ -1,0 +1,30 @@
+import { refuse } from '@bank/domain/changes/refusal';
+import type { Actor } from '@bank/domain/family/actor';
+import type { FastifyRequest } from 'fastify';
+import { RefusalError, UnauthorizedError } from '../http/HttpError';
+import type { TokenClaims } from './accessTokens';
+import type { Session } from './findSession';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set when the token's signature is valid, whether or not its session still exists. */
+    tokenClaims: TokenClaims | null;
+    session: Session | null;
+  }
+}
+
+export interface Membership {
+  familyId: string;
+  actor: Actor;
+}
+
+export function getSession(request: FastifyRequest): Session {
+  if (!request.session) throw new UnauthorizedError();
+  return request.session;
+}
+
+export function getMembership(request: FastifyRequest): Membership {
+  const { familyId, actor } = getSession(request);
+  if (familyId === null) throw new RefusalError(refuse('FORBIDDEN'));
+  return { familyId, actor };
+}

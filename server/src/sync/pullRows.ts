@@ -1,0 +1,99 @@
+import { type Rows, TABLE_NAMES } from '@bank/domain/bank/tables';
+import { EMPTY_SCOPE } from '@bank/domain/changes/scope';
+import type { Actor } from '@bank/domain/family/actor';
+import { filterVisibleRows } from '@bank/domain/family/visibility';
+import type { PullResponse } from '@bank/domain/protocol/sync';
+import { type RowSelection, selectRows } from '../bank/selectRows';
+import { TABLE_SQL } from '../bank/tableSql';
+import { type FamilySnapshot, withFamilySnapshot } from '../bank/withFamilySnapshot';
+import { executeSql } from '../database/executeSql';
+import { UnauthorizedError } from '../http/HttpError';
+import type { ServerContext } from '../ServerContext';
+import type { Session } from '../sessions/findSession';
+import { formatCursor, parseCursor } from './cursor';
+
+interface Page {
+  rows: Rows;
+  endStamp: number;
+  more: boolean;
+  reset: boolean;
+}
+
+const NO_ROWS = Object.fromEntries(TABLE_NAMES.map((table) => [table, []]));
+
+const UP_TO_DATE_SQL = 'select from family_clocks where family_id = $1 and last_stamp = $2';
+
+// After a restore from a backup, a lost cursor lies in the gap before the first newer stamp range.
+const POSITION_SQL = `
+  select last_stamp, (
+    select first_stamp <= $2 from stamp_ranges
+    where family_id = $1 and last_stamp >= $2 order by last_stamp limit 1
+  ) as was_issued
+  from family_clocks where family_id = $1`;
+
+const STAMP_QUERIES = TABLE_NAMES.map(
+  (table) =>
+    `(select stamp from ${TABLE_SQL[table].name} where family_id = $1 and stamp > $2 order by stamp limit $3)`,
+);
+const PAGE_END_SQL = `${STAMP_QUERIES.join(' union all ')} order by stamp offset $3 - 1 limit 1`;
+
+async function readPage(
+  family: FamilySnapshot,
+  actor: Actor,
+  sinceStamp: number,
+  pageSize: number,
+): Promise<Page> {
+  const { db, familyId } = family;
+  type Position = { lastStamp: number; wasIssued: boolean | null };
+  const [position] = await executeSql<Position>(db, POSITION_SQL, [familyId, sinceStamp]);
+  if (!position) throw new UnauthorizedError();
+  const reset = sinceStamp !== 0 && !position.wasIssued;
+  const startStamp = reset ? 0 : sinceStamp;
+
+  const [pageEnd] = await executeSql<{ stamp: number }>(db, PAGE_END_SQL, [
+    familyId,
+    startStamp,
+    pageSize,
+  ]);
+  const endStamp = pageEnd?.stamp ?? position.lastStamp;
+  const selections: RowSelection[] = TABLE_NAMES.map((table) => ({
+    table,
+    where: (bind) => `stamp > ${bind(startStamp)} and stamp <= ${bind(endStamp)}`,
+  }));
+  const changedRows = await selectRows(db, familyId, selections);
+  const rows = filterVisibleRows(changedRows, actor, await family.loadBank(EMPTY_SCOPE));
+  return { rows, endStamp, more: endStamp < position.lastStamp, reset };
+}
+
+async function findPage(
+  context: ServerContext,
+  { familyId, actor }: Session,
+  sinceStamp: number,
+): Promise<Page> {
+  if (familyId === null) return { rows: {}, endStamp: 0, more: false, reset: sinceStamp !== 0 };
+
+  const [upToDate] = await executeSql(context.db, UP_TO_DATE_SQL, [familyId, sinceStamp]);
+  if (upToDate) return { rows: {}, endStamp: sinceStamp, more: false, reset: false };
+
+  return withFamilySnapshot(context, familyId, (family) =>
+    readPage(family, actor, sinceStamp, context.limits.rowsPerPage),
+  );
+}
+
+/** Returns one page of the rows that changed after the cursor `since` and that the actor may read. */
+export async function pullRows(
+  context: ServerContext,
+  session: Session,
+  since?: string,
+): Promise<PullResponse> {
+  const page = await findPage(context, session, since === undefined ? 0 : parseCursor(since));
+  return {
+    cursor: formatCursor(page.endStamp),
+    more: page.more,
+    reset: page.reset,
+    serverTime: context.clock.now().toISOString(),
+    actor: session.actor,
+    ...NO_ROWS,
+    ...page.rows,
+  } as PullResponse;
+}

@@ -1,0 +1,42 @@
+import {
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from '@bank/domain/protocol/sync';
+import type { Api } from '../http/Api';
+import { compilePlainSerializer } from '../http/compilePlainSerializer';
+import type { ServerContext } from '../ServerContext';
+import { getSession } from '../sessions/requestIdentity';
+import { pullRows } from './pullRows';
+import { pushChanges } from './pushChanges';
+
+export function registerSyncRoutes(api: Api, context: ServerContext): void {
+  api.get(
+    '/sync',
+    {
+      config: { access: 'session' },
+      schema: {
+        summary: 'Pull one page of changed rows',
+        querystring: pullQuerySchema,
+        response: { 200: pullResponseSchema },
+      },
+      serializerCompiler: compilePlainSerializer,
+    },
+    (request) => pullRows(context, getSession(request), request.query.since),
+  );
+
+  api.post(
+    '/sync',
+    {
+      config: { access: 'session' },
+      schema: {
+        summary: 'Apply a batch of changes in order',
+        body: pushRequestSchema,
+        response: { 200: pushResponseSchema },
+      },
+      serializerCompiler: compilePlainSerializer,
+    },
+    (request) => pushChanges(context, getSession(request), request.body.upserts),
+  );
+}
