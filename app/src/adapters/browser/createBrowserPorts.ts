@@ -1,0 +1,61 @@
+import type {
+  Connectivity,
+  Ports,
+  Signal,
+  StorageSignal,
+  TokenStore,
+  Unsubscribe,
+} from '../../ports';
+import { createSharedPorts } from '../createSharedPorts';
+import { describeBrowser } from './describeBrowser';
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+
+const TOKEN_KEY = 'token';
+
+function addListener(target: EventTarget, types: string[], listener: () => void): Unsubscribe {
+  const controller = new AbortController();
+  for (const type of types) target.addEventListener(type, listener, { signal: controller.signal });
+  return () => controller.abort();
+}
+
+/** A browser has no keychain. The Content-Security-Policy keeps foreign scripts from the token. */
+function createTokenStore(storage: AsyncStorage): TokenStore {
+  return {
+    read: () => storage.getItem(TOKEN_KEY),
+    write: (secret) => storage.setItem(TOKEN_KEY, secret),
+    clear: () => storage.removeItem(TOKEN_KEY),
+  };
+}
+
+function createStorageSignal(): StorageSignal {
+  const channel = new BroadcastChannel('children-savings');
+  return {
+    publish: () => channel.postMessage(null),
+    subscribe: (listener) => addListener(channel, ['message'], listener),
+  };
+}
+
+const connectivity: Connectivity = {
+  hasNetwork: async () => navigator.onLine,
+  subscribe: (listener) => addListener(window, ['online', 'offline'], listener),
+};
+
+const foreground: Signal = {
+  subscribe: (listener) =>
+    addListener(document, ['visibilitychange'], () => {
+      if (document.visibilityState === 'visible') listener();
+    }),
+};
+
+/** Uses no API that needs a secure context, so the app also runs on a plain-HTTP LAN address. */
+export function createBrowserPorts(): Ports {
+  const sharedPorts = createSharedPorts(describeBrowser(navigator.userAgent));
+  return {
+    ...sharedPorts,
+    tokenStore: createTokenStore(sharedPorts.storage),
+    storageSignal: createStorageSignal(),
+    connectivity,
+    foreground,
+    server: { defaultUrl: location.origin, isEditable: false, allowsPlainHttp: true },
+  };
+}
