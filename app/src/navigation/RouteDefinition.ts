@@ -9,7 +9,7 @@ export interface RouteDefinition {
    * path marks an audience's first screen. The first segment must not be one of the API's.
    */
   path: string;
-  /** The browser tab's title, and the header's while the screen loads. */
+  /** The browser tab's title. */
   title: string;
   /** The route does not exist for any other audience. */
   audiences: readonly Audience[];

@@ -1,0 +1,58 @@
+import { findFamily } from '@bank/domain/bank/queries';
+import { ErrorBoundary } from '../screens/error/ErrorBoundary';
+import { AppErrorScreen } from '../screens/error/ErrorScreens';
+import { getDefaultCurrency } from '../screens/setup/getDefaultCurrency';
+import {
+  FetchingScreen,
+  NewerDataScreen,
+  StorageFailedScreen,
+} from '../screens/startup/StartupScreens';
+import { useBank } from '../state/bankHooks';
+import { useViewedChildId } from '../state/childLockHooks';
+import { useDevice } from '../state/deviceHooks';
+import { useSession } from '../state/sessionHooks';
+import { FormatProvider } from '../ui/FormatContext';
+import { AppThemeProvider } from '../ui/theme/AppThemeProvider';
+import { AudienceNavigator } from './AudienceNavigator';
+import { usePreloadedScreens } from './usePreloadedScreens';
+
+interface AppRootProps {
+  /** Reloads the page. Only the browser entry has one. */
+  reloadApp?: () => void;
+}
+
+export function AppRoot({ reloadApp }: AppRootProps) {
+  return (
+    <AppThemeProvider>
+      <ErrorBoundary fallback={AppErrorScreen}>
+        <SessionSwitch reloadApp={reloadApp} />
+      </ErrorBoundary>
+    </AppThemeProvider>
+  );
+}
+
+function SessionSwitch({ reloadApp }: AppRootProps) {
+  const { status } = useSession();
+  const viewedChildId = useViewedChildId();
+  const device = useDevice();
+  const currency = findFamily(useBank())?.currency ?? getDefaultCurrency(device.currency);
+  usePreloadedScreens(status === 'ready' || status === 'noFamily');
+
+  if (status === 'loading') return null;
+  if (status === 'storageFailed') return <StorageFailedScreen />;
+  if (status === 'newerData') return <NewerDataScreen reloadApp={reloadApp} />;
+  if (status === 'fetching') return <FetchingScreen />;
+
+  const memberAudience = viewedChildId === null ? 'parent' : 'child';
+  const audience = status === 'ready' ? memberAudience : status;
+  return (
+    <FormatProvider locale={device.locale} currency={currency}>
+      {/* The key discards the previous audience's stack, dialog and snackbar. */}
+      <AudienceNavigator
+        key={`${audience}/${viewedChildId}`}
+        audience={audience}
+        reloadApp={reloadApp}
+      />
+    </FormatProvider>
+  );
+}

@@ -1,0 +1,53 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo } from 'react';
+import { ErrorBoundary } from '../screens/error/ErrorBoundary';
+import { RouteErrorScreen } from '../screens/error/ErrorScreens';
+import { OfflineBanner } from '../screens/offline/OfflineBanner';
+import { ConfirmProvider } from '../ui/ConfirmProvider';
+import { ScreenBannerContext } from '../ui/Screen';
+import { SnackbarProvider } from '../ui/SnackbarProvider';
+import { createNavigationTheme, useAppTheme } from '../ui/theme/theme';
+import { createLinking } from './createLinking';
+import { LazyScreen } from './LazyScreen';
+import type { Audience } from './RouteDefinition';
+import { getInitialRoute, getRoutes } from './routeTable';
+
+const Stack = createNativeStackNavigator();
+
+interface AudienceNavigatorProps {
+  audience: Audience;
+  reloadApp?: () => void;
+}
+
+/** A stack of the routes of one audience. It is memoised because its parent renders on every save. */
+export const AudienceNavigator = memo(function AudienceNavigator({
+  audience,
+  reloadApp,
+}: AudienceNavigatorProps) {
+  const navigationTheme = createNavigationTheme(useAppTheme());
+  return (
+    <ScreenBannerContext value={<OfflineBanner />}>
+      <SnackbarProvider>
+        <ConfirmProvider>
+          <NavigationContainer theme={navigationTheme} linking={createLinking(audience)}>
+            <Stack.Navigator
+              initialRouteName={getInitialRoute(audience).name}
+              screenOptions={{ headerShown: false }}
+            >
+              {getRoutes(audience).map((route) => (
+                <Stack.Screen key={route.name} name={route.name} options={{ title: route.title }}>
+                  {(screenProps) => (
+                    <ErrorBoundary fallback={RouteErrorScreen}>
+                      <LazyScreen route={route} screenProps={screenProps} reloadApp={reloadApp} />
+                    </ErrorBoundary>
+                  )}
+                </Stack.Screen>
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </ConfirmProvider>
+      </SnackbarProvider>
+    </ScreenBannerContext>
+  );
+});

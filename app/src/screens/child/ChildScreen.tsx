@@ -1,0 +1,53 @@
+import { listChildLedgers } from '@bank/domain/bank/queries';
+import { mdiPencilOutline } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../navigation/ScreenProps';
+import { useBank } from '../../state/bankHooks';
+import { Columns } from '../../ui/Columns';
+import { IconButton } from '../../ui/IconButton';
+import { NotFoundScreen } from '../../ui/NotFoundScreen';
+import { Screen } from '../../ui/Screen';
+import { ChildTheme } from '../../ui/theme/ChildTheme';
+import { spacing } from '../../ui/theme/tokens';
+import { AccountTile } from './AccountTile';
+import { TotalCard } from './TotalCard';
+
+export function ChildScreen({ navigation, route }: ScreenProps<'Child'>) {
+  const { childId } = route.params;
+  const bank = useBank();
+  const child = bank.children.getLive(childId);
+  if (child === undefined) {
+    return <NotFoundScreen message="This child is no longer in your bank." />;
+  }
+
+  return (
+    <ChildTheme colour={child.colour}>
+      <Screen
+        title={child.name}
+        headerActions={
+          <IconButton
+            icon={mdiPencilOutline}
+            label="Edit child"
+            onPress={() => navigation.navigate('EditChild', { childId })}
+          />
+        }
+      >
+        <Columns>
+          <View style={styles.balances}>
+            <TotalCard childId={childId} />
+            <View style={styles.tiles}>
+              {listChildLedgers(bank, childId).map(({ account }) => (
+                <AccountTile key={account.id} account={account} />
+              ))}
+            </View>
+          </View>
+        </Columns>
+      </Screen>
+    </ChildTheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  balances: { gap: spacing.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});

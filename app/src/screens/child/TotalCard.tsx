@@ -1,0 +1,34 @@
+import { getChildTotalMills, getInterestEarnedMills } from '@bank/domain/ledger/balances';
+import { mdiWhiteBalanceSunny } from '@mdi/js';
+import { StyleSheet, View } from 'react-native';
+import { useBank } from '../../state/bankHooks';
+import { AmountText } from '../../ui/AmountText';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { LeafCard } from '../../ui/LeafCard';
+import { useAppTheme } from '../../ui/theme/theme';
+import { spacing } from '../../ui/theme/tokens';
+
+export function TotalCard({ childId }: { childId: string }) {
+  const bank = useBank();
+  const { colors } = useAppTheme();
+  return (
+    <LeafCard tinted style={styles.card}>
+      <View>
+        <AppText tone="muted">Total</AppText>
+        <AmountText mills={getChildTotalMills(bank, childId)} size="hero" />
+      </View>
+      <View style={styles.interest}>
+        <Icon path={mdiWhiteBalanceSunny} size={20} color={colors.interest} />
+        <AppText style={styles.interestLabel}>Interest earned to date</AppText>
+        <AmountText mills={getInterestEarnedMills(bank, childId)} tone="interest" />
+      </View>
+    </LeafCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xl, gap: spacing.md },
+  interest: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  interestLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,45 @@
+import { familySchema } from '@bank/domain/family/family';
+import { CURRENCY_CODES, getCurrencyName } from '@bank/domain/money/currencies';
+import { withFieldGroup } from '../../ui/form/useAppForm';
+import { getSchemaError } from '../../ui/form/validators';
+
+/** Each name constructs an `Intl.NumberFormat`, so labels are computed on first use. */
+function createCurrencyOption(code: string) {
+  let label: string | undefined;
+  return {
+    value: code,
+    get label() {
+      label ??= `${getCurrencyName(code)} (${code})`;
+      return label;
+    },
+  };
+}
+
+const currencyOptions = CURRENCY_CODES.map(createCurrencyOption);
+
+function validateBankName({ value }: { value: string }) {
+  return getSchemaError(familySchema.shape.bankName, value.trim());
+}
+
+export const BankFields = withFieldGroup({
+  defaultValues: { bankName: '', currency: '' },
+  render: ({ group }) => (
+    <>
+      <group.AppField name="bankName" validators={{ onSubmit: validateBankName }}>
+        {(field) => (
+          <field.TextField
+            label="Bank name"
+            placeholder="The Family Bank"
+            autoCapitalize="words"
+            autoComplete="off"
+          />
+        )}
+      </group.AppField>
+      <group.AppField name="currency">
+        {(field) => <field.PickerField label="Currency" options={currencyOptions} />}
+      </group.AppField>
+    </>
+  ),
+});
+
+export const BANK_FIELD_NAMES = { bankName: 'bankName', currency: 'currency' } as const;

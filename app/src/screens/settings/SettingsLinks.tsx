@@ -1,0 +1,28 @@
+import { mdiDeleteOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useActor } from '../../state/bankHooks';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { useAppTheme } from '../../ui/theme/theme';
+import { SignOutRow } from './SignOutRow';
+
+export function SettingsLinks() {
+  const navigation = useNavigation();
+  const { colors } = useAppTheme();
+  const isOwner = useActor().role === 'OWNER';
+  return (
+    <>
+      <Section title="Your data" gap="none">
+        <SignOutRow />
+        {isOwner && (
+          <ListRow
+            leading={<Icon path={mdiDeleteOutline} color={colors.error} />}
+            title="Delete all data"
+            onPress={() => navigation.navigate('DeleteAllData')}
+          />
+        )}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { isTimeZone } from '@bank/domain/calendar/timeZone';
+import { DEFAULT_RATES } from '@bank/domain/family/family';
+import { useState } from 'react';
+import { useCreateId, useDevice } from '../../state/deviceHooks';
+import { useEdits } from '../../state/useEdits';
+import { AppText } from '../../ui/AppText';
+import { useAppForm } from '../../ui/form/useAppForm';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { BANK_FIELD_NAMES, BankFields } from '../settings/BankFields';
+import { formatFamilyFields, parseFamilyFields } from '../settings/familyFormValues';
+import { RATE_FIELD_NAMES, RateFields } from '../settings/RateFields';
+import { SignOutRow } from '../settings/SignOutRow';
+import { getDefaultCurrency } from './getDefaultCurrency';
+
+export function SetupScreen() {
+  const device = useDevice();
+  const { submitEdit } = useEdits();
+  const [familyId] = useState(useCreateId());
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const defaults = {
+    bankName: '',
+    currency: getDefaultCurrency(device.currency),
+    ...DEFAULT_RATES,
+  };
+  const form = useAppForm({
+    defaultValues: formatFamilyFields(defaults, device.locale),
+    async onSubmit({ value }) {
+      // A device with a manually set clock can report an offset instead of an IANA name.
+      const timeZone = isTimeZone(device.timeZone) ? device.timeZone : 'UTC';
+      const row = { id: familyId, timeZone, ...parseFamilyFields(value) };
+      const result = await submitEdit({ table: 'families', row });
+      if (!result.ok) setErrorMessage(result.message);
+    },
+  });
+
+  return (
+    <form.AppForm>
+      <Screen
+        title="Set up your bank"
+        width="form"
+        errorMessage={errorMessage}
+        actions={<form.SubmitButton label="Save" />}
+      >
+        <AppText tone="muted">No real money moves, and you can change all of this later.</AppText>
+        <BankFields form={form} fields={BANK_FIELD_NAMES} />
+        <Section title="Interest" gap="lg">
+          <RateFields form={form} fields={RATE_FIELD_NAMES} />
+        </Section>
+        <Section title="Already have a bank?" gap="none">
+          <SignOutRow />
+        </Section>
+      </Screen>
+    </form.AppForm>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Bank } from '../bank/bank';
+import { getChildLedger, listChildren } from '../bank/queries';
+import type { Day } from '../calendar/day';
+import { transactionSchema } from '../ledger/transaction';
+import type { Change } from './change';
+import type { Edit } from './createChange';
+
+/** What a parent can do about a refused change, besides discarding it. */
+export type Remedy = 'DATE_TODAY' | 'CORRECT' | 'EDIT' | 'MOVE_TO_CHILD' | 'RETRY';
+
+const FINAL_REASONS = ['DELETED', 'FORBIDDEN', 'ALREADY_DECIDED', 'ALREADY_PAID'];
+const DATE_REASONS = ['MONTH_CLOSED', 'FUTURE_DATE', 'NOT_ENOUGH_MONEY'];
+
+const entrySchema = transactionSchema
+  .pick({
+    accountId: true,
+    kind: true,
+    amountMinor: true,
+    scale: true,
+    date: true,
+    note: true,
+    counterpartId: true,
+  })
+  .partial({ note: true, counterpartId: true });
+
+/** Returns the transaction as `change` would have left it, or undefined for any other change. */
+export function findChangedEntry(bank: Bank, { table, row }: Change) {
+  if (table !== 'transactions') return undefined;
+  return entrySchema.safeParse({ ...bank.transactions.get(row.id), ...row }).data;
+}
+
+/** Lists the remedies that fit a change refused for `reason`, the most likely one first. */
+export function listRemedies(bank: Bank, change: Change, reason: string, today: Day): Remedy[] {
+  const entry = findChangedEntry(bank, change);
+  const isNewEntry = entry !== undefined && !bank.transactions.get(change.row.id);
+  if (isNewEntry && !bank.ledgers.has(entry.accountId)) {
+    return listChildren(bank).length > 0 ? ['MOVE_TO_CHILD'] : [];
+  }
+  if (FINAL_REASONS.includes(reason)) return [];
+
+  const remedies: Remedy[] = [];
+  if (isNewEntry && entry.date !== today && DATE_REASONS.includes(reason))
+    remedies.push('DATE_TODAY');
+  if (entry && reason === 'MONTH_CLOSED') remedies.push('CORRECT');
+  remedies.push(entry && !change.row.deleted ? 'EDIT' : 'RETRY');
+  return remedies;
+}
+
+/** Returns `change` as a new edit with `overrides` applied. Submitting it validates the fields. */
+export function createRetryEdit({ table, row }: Change, overrides: object = {}): Edit {
+  return { table, row: { ...row, ...overrides } } as Edit;
+}
+
+/** Redirects a new transaction to the account of the same type that belongs to `childId`. */
+export function createMoveEdit(bank: Bank, change: Change, childId: string): Edit {
+  const entry = findChangedEntry(bank, change);
+  const account = entry && bank.accounts.get(entry.accountId);
+  const target = getChildLedger(bank, childId, account?.type ?? 'EVERYDAY').account;
+  return createRetryEdit(change, { accountId: target.id });
+}
