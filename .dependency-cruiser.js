@@ -1,4 +1,4 @@
-const PURE_LIBRARIES = '^node_modules/(dinero[.]js|uuid|zod)/';
+const PURE_LIBRARIES = '^node_modules/((@types/|)d3-(scale|shape)|dinero[.]js|uuid|zod)/';
 const REACT_LIBRARIES = 'node_modules/(@?react[^/]*|@tanstack/react-[^/]+|@types/react)/';
 const PRODUCTION_SOURCE = '^(domain/src|server/src|app/src|app/web|app/index[.]ts)';
 

@@ -1,4 +1,13 @@
-const ESM_ONLY_PACKAGES = ['dinero.js', 'uuid', 'jose', 'cookie', '@noble/hashes', '@exodus/bytes'];
+const ESM_ONLY_PACKAGES = [
+  'd3-[^/]+',
+  'internmap',
+  'dinero.js',
+  'uuid',
+  'jose',
+  'cookie',
+  '@noble/hashes',
+  '@exodus/bytes',
+];
 
 /** Jest options shared by every project that runs in Node. Tests are transpiled, not type-checked. */
 export const nodeJestPreset = {

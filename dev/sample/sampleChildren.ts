@@ -45,8 +45,9 @@ export const SAMPLE_CHILDREN = {
     transferMinor: 1000,
     savingsPurchase: { note: 'Roller skates', amountMinor: 5499 },
     goals: [
-      { name: 'Mountain bike', emoji: '🚲', amountMinor: 42000 },
-      { name: 'Telescope', emoji: '🔭', amountMinor: 45000 },
+      { name: 'Telescope', emoji: '🔭', amountMinor: 28000 },
+      { name: 'Mountain bike', emoji: '🚲', amountMinor: 59000 },
+      { name: 'Pony camp', emoji: '🐴', amountMinor: 24000 },
     ],
   },
   ben: {
