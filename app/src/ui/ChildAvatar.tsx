@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
-import { getTextColourOn } from './theme/colour';
+import { getSymbolColourOn } from './theme/colour';
 import { smallLeafShape } from './theme/tokens';
 
 /** The child's initial on a leaf of their colour. Hidden from screen readers. */
@@ -9,9 +9,9 @@ export function ChildAvatar({ name, colour }: { name: string; colour: string }) 
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: colour }]}>
       <AppText
-        variant="heading"
+        variant="title"
         allowFontScaling={false}
-        style={{ color: getTextColourOn(colour) }}
+        style={{ color: getSymbolColourOn(colour) }}
       >
         {initial}
       </AppText>

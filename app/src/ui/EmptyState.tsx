@@ -14,7 +14,7 @@ interface EmptyStateProps {
 export function EmptyState({ title, message, children }: EmptyStateProps) {
   return (
     <View style={styles.container}>
-      <Plant progress={0} size={112} />
+      <Plant progress={0} size={128} />
       <AppText variant="heading" role="heading" aria-level={2} style={styles.text}>
         {title}
       </AppText>
@@ -30,6 +30,8 @@ export function EmptyState({ title, message, children }: EmptyStateProps) {
 
 const styles = StyleSheet.create({
   container: {
+    flexGrow: 1,
+    justifyContent: 'center',
     alignItems: 'center',
     alignSelf: 'center',
     width: '100%',

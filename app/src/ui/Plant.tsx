@@ -34,12 +34,14 @@ function Seed() {
   const { colors } = useAppTheme();
   return (
     <G>
-      <Path d="M50 52C64 62 66 86 50 86C34 86 36 62 50 52Z" fill={colors.sun} />
+      <Circle cx={76} cy={30} r={12} fill={colors.sun} />
+      <Path d="M50 76C47 70 48 65 51 61" fill="none" stroke={colors.foliage} strokeWidth={3} />
       <Path
         d={LEAF_PATH}
-        transform="translate(50 54) rotate(-15) scale(0.7)"
+        transform="translate(51 62) scale(-0.7 0.7) rotate(-10)"
         fill={colors.foliage}
       />
+      <Ellipse rx={12} ry={8} transform="translate(51 79) rotate(-20)" fill={colors.seed} />
     </G>
   );
 }

@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
   formColumn: { width: '100%', maxWidth: layout.formMaxWidth, alignSelf: 'center' },
   wideColumn: { width: '100%', maxWidth: layout.contentMaxWidth, alignSelf: 'center' },
   content: {
+    flexGrow: 1,
     gap: spacing.lg,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.lg,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { FieldFrame } from '../../ui/FieldFrame';
 import { Icon } from '../../ui/Icon';
-import { getTextColourOn } from '../../ui/theme/colour';
+import { getSymbolColourOn } from '../../ui/theme/colour';
 import { smallLeafShape, spacing } from '../../ui/theme/tokens';
 
 export function ColourPicker({
@@ -30,7 +30,7 @@ export function ColourPicker({
           >
             <>
               {colour === selected && (
-                <Icon path={mdiCheckBold} color={getTextColourOn(colour.hex)} />
+                <Icon path={mdiCheckBold} color={getSymbolColourOn(colour.hex)} />
               )}
             </>
           </TouchableRipple>

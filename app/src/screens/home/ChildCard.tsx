@@ -34,14 +34,14 @@ export const ChildCard = memo(function ChildCard({ child, everyday, totalMills }
         <TouchableRipple
           borderless
           role="button"
-          aria-label={`${child.name}, total ${formatMoney(totalMills)}, can spend ${spendable}`}
+
           onPress={() => navigation.navigate('Child', { childId: child.id })}
           style={styles.summary}
         >
           <>
             <ChildAvatar name={child.name} colour={child.colour} />
             <View style={styles.text}>
-              <AppText variant="heading" style={styles.name}>
+              <AppText variant="heading" aria-label={`${child.name}, total`} style={styles.name}>
                 {child.name}
               </AppText>
               <View style={styles.amounts}>

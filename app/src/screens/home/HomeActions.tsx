@@ -11,11 +11,16 @@ export function HomeActions({ hasChildren }: { hasChildren: boolean }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const reminder = useInterestReminder();
+  const caption = isOnline ? reminder : 'Connect to calculate interest';
   return (
     <>
-      {reminder !== null && (
-        <AppText variant="secondaryLabel" tone="interest" style={styles.caption}>
-          {reminder}
+      {caption !== null && (
+        <AppText
+          variant="secondaryLabel"
+          tone={isOnline ? 'interest' : 'muted'}
+          style={styles.caption}
+        >
+          {caption}
         </AppText>
       )}
       <ButtonRow>
@@ -34,11 +39,6 @@ export function HomeActions({ hasChildren }: { hasChildren: boolean }) {
           onPress={() => navigation.navigate('Interest')}
         />
       </ButtonRow>
-      {!isOnline && (
-        <AppText variant="secondary" style={styles.caption}>
-          Connect to calculate interest
-        </AppText>
-      )}
     </>
   );
 }

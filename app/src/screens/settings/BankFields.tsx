@@ -15,7 +15,12 @@ function createCurrencyOption(code: string) {
   };
 }
 
-const currencyOptions = CURRENCY_CODES.map(createCurrencyOption);
+// The app's language is English, so the currencies of English-speaking countries come first.
+const LEADING_CODES = ['EUR', 'GBP', 'USD', 'CAD', 'AUD', 'NZD'];
+
+const currencyOptions = [...new Set([...LEADING_CODES, ...CURRENCY_CODES])].map(
+  createCurrencyOption,
+);
 
 function validateBankName({ value }: { value: string }) {
   return getSchemaError(familySchema.shape.bankName, value.trim());

@@ -1,19 +1,20 @@
 import { hasLowSavingsRate } from '@bank/domain/family/family';
 import { annualRateSchema, parseRate } from '@bank/domain/interest/rate';
 import { useStore } from '@tanstack/react-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../ui/AppText';
 import { withFieldGroup } from '../../ui/form/useAppForm';
 import { getSchemaError } from '../../ui/form/validators';
 import { Notice } from '../../ui/Notice';
+import { spacing } from '../../ui/theme/tokens';
 
 const RATES = [
-  { name: 'everydayRate', label: 'Everyday rate', hint: 'Paid on money for spending.' },
-  { name: 'savingsRate', label: 'Savings rate', hint: 'Paid on money that is put away.' },
-  {
-    name: 'bonusRate',
-    label: 'Bonus rate',
-    hint: 'Extra for a month with a lodgement and no withdrawal.',
-  },
+  { name: 'everydayRate', label: 'Everyday rate' },
+  { name: 'savingsRate', label: 'Savings rate' },
+  { name: 'bonusRate', label: 'Bonus rate' },
 ] as const;
+
+const MIN_FIELD_WIDTH = 104;
 
 function validateRate({ value }: { value: string }) {
   return getSchemaError(annualRateSchema, parseRate(value));
@@ -28,27 +29,37 @@ export const RateFields = withFieldGroup({
         savingsRate: parseRate(values.savingsRate),
       }),
     );
+    const { fontScale } = useWindowDimensions();
+    const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
     return (
       <>
-        {RATES.map(({ name, label, hint }) => (
-          <group.AppField key={name} name={name} validators={{ onSubmit: validateRate }}>
-            {(field) => (
-              <>
-                <field.PercentField label={label} hint={hint} suffix="% a year" selectTextOnFocus />
-                {name === 'savingsRate' && isSavingsRateLow && (
-                  <Notice
-                    tone="warning"
-                    title="Savings should be higher than Everyday"
-                    message="You can keep these rates, but saving will earn less than spending money does."
-                  />
-                )}
-              </>
-            )}
-          </group.AppField>
-        ))}
+        <AppText variant="secondary">
+          Rates are for a year, and interest is paid monthly. The bonus is extra, for a month with a
+          lodgement and no withdrawal.
+        </AppText>
+        <View style={styles.fields}>
+          {RATES.map(({ name, label }) => (
+            <View key={name} style={fieldStyle}>
+              <group.AppField name={name} validators={{ onSubmit: validateRate }}>
+                {(field) => <field.PercentField label={label} selectTextOnFocus />}
+              </group.AppField>
+            </View>
+          ))}
+        </View>
+        {isSavingsRateLow && (
+          <Notice
+            tone="warning"
+            title="Savings should be higher than Everyday"
+            message="You can keep these rates, but money will grow more slowly in Savings."
+          />
+        )}
       </>
     );
   },
+});
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });
 
 export const RATE_FIELD_NAMES = {

@@ -3,6 +3,9 @@ type Channels = [red: number, green: number, blue: number];
 /** WCAG 2 level AA for body text. */
 const MIN_CONTRAST_RATIO = 4.5;
 
+/** WCAG 2 level AA for icons and large text. */
+const MIN_SYMBOL_CONTRAST_RATIO = 3;
+
 const MIX_STEP_COUNT = 50;
 
 function parseChannels(colour: string): Channels {
@@ -52,7 +55,8 @@ export function mixUntilReadable(source: string, target: string, counterparts: s
   return target;
 }
 
-/** Returns white where it is readable on `fill`. Black is readable on every other colour. */
-export function getTextColourOn(fill: string): string {
-  return getContrastRatio(fill, '#FFFFFF') >= MIN_CONTRAST_RATIO ? '#FFFFFF' : '#000000';
+/** Returns a colour for icons and text of at least 24 px on `fill`. */
+export function getSymbolColourOn(fill: string): string {
+  const isWhiteReadable = getContrastRatio(fill, '#FFFFFF') >= MIN_SYMBOL_CONTRAST_RATIO;
+  return isWhiteReadable ? '#FFFFFF' : mixUntilReadable(fill, '#000000', [fill]);
 }

@@ -24,6 +24,7 @@ export const lightPalette = {
   sun: '#EDB826',
   foliage: '#4C8A4A',
   soil: '#B99873',
+  seed: '#7A5230',
   petal: '#E2704A',
 };
 
@@ -52,6 +53,7 @@ export const darkPalette: Palette = {
   sun: '#F0CB5E',
   foliage: '#7DB86F',
   soil: '#6E573F',
+  seed: '#C9A77C',
   petal: '#F2A585',
 };
 
