@@ -1,7 +1,10 @@
+import { registerBackupRoutes } from './backup/registerBackupRoutes';
+import { registerExportRoute } from './exports/registerExportRoute';
 import { registerDeleteFamilyRoute } from './family/registerDeleteFamilyRoute';
 import type { Api } from './http/Api';
-import { registerHealthRoute } from './http/registerHealthRoute';
 import { registerOpenApiRoute } from './http/openApi';
+import { registerHealthRoute } from './http/registerHealthRoute';
+import { registerImportRoute } from './imports/registerImportRoute';
 import { registerInterestRoutes } from './interest/registerInterestRoutes';
 import { registerLiveRoute } from './live/registerLiveRoute';
 import type { ServerContext } from './ServerContext';
@@ -16,4 +19,7 @@ export function registerRoutes(api: Api, context: ServerContext): void {
   registerLiveRoute(api, context);
   registerInterestRoutes(api, context);
   registerDeleteFamilyRoute(api, context);
+  registerImportRoute(api, context);
+  registerExportRoute(api, context);
+  registerBackupRoutes(api, context);
 }

@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import { TABLE_NAMES } from '../bank/tables';
+
+// A backup is JSON Lines: a header, pages of rows in the order of TABLE_NAMES, and a footer.
+
+const BACKUP_FORMAT = 'children-savings-backup';
+export const BACKUP_VERSION = 1;
+
+const MEGABYTE = 1024 * 1024;
+
+export const BACKUP_LIMITS = {
+  fileBytes: 100 * MEGABYTE,
+  lineLength: 2 * MEGABYTE,
+  pageRowCount: 1000,
+  /** The rows that a restore holds in memory: all but transactions and answered requests. */
+  residentRowCount: 100_000,
+} as const;
+
+export const backupHeaderSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.int().positive(),
+});
+
+export const backupPageSchema = z.object({
+  table: z.enum(TABLE_NAMES),
+  rows: z.array(z.unknown()).min(1).max(BACKUP_LIMITS.pageRowCount),
+});
+
+/** A file that was cut short has no footer. */
+export const backupFooterSchema = z.object({ rowCount: z.int() });
+
+export function createBackupHeader(createdAt: string) {
+  return { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt };
+}
+
+export const BACKUP_TOO_LARGE_MESSAGE = 'This file is too large. The most is 100 MB';

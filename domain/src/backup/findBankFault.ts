@@ -1,0 +1,33 @@
+import type { Bank } from '../bank/bank';
+import { listChildren, listOpenGoals, listSchedules, listWaitingRequests } from '../bank/queries';
+import type { Child } from '../family/child';
+import { isChildNameTaken } from '../family/childName';
+import { isJobFinished } from '../jobs/job';
+import { LIMITS } from '../limits';
+
+function findChildFault(bank: Bank, { id, name }: Child): string | null {
+  const accounts = bank.accounts.listLive().filter(({ childId }) => childId === id);
+  if (accounts.length !== 2 || accounts[0]?.type === accounts[1]?.type) {
+    return 'a child does not have one Everyday and one Savings account';
+  }
+  if (isChildNameTaken(bank, name, id)) return 'two children have the same name';
+  const waitingRequests = listWaitingRequests(bank).filter(({ childId }) => childId === id);
+  const isOverLimit =
+    listSchedules(bank, id).length > LIMITS.schedulesPerChild ||
+    listOpenGoals(bank, id).length > LIMITS.openGoalsPerChild ||
+    waitingRequests.length > LIMITS.waitingRequestsPerChild;
+  return isOverLimit ? 'a child has too many pocket money plans, goals or requests' : null;
+}
+
+/** Checks the rules that span rows, apart from transactions. Returns the first fault. */
+export function findBankFault(bank: Bank): string | null {
+  const children = listChildren(bank);
+  if (children.length > LIMITS.childCount) return 'it has too many children';
+  const openJobs = bank.jobs.listLive().filter((job) => !isJobFinished(job));
+  if (openJobs.length > LIMITS.openJobCount) return 'it has too many jobs';
+
+  const runs = bank.interestRuns.listLive();
+  const runKeys = new Set(runs.map(({ accountId, month }) => `${accountId}/${month}`));
+  if (runKeys.size < runs.length) return 'a month is calculated twice';
+  return children.map((child) => findChildFault(bank, child)).find(Boolean) ?? null;
+}

@@ -1,0 +1,22 @@
+const MEGABYTE = 1024 * 1024;
+
+export const IMPORT_LIMITS = {
+  fileBytes: 20 * MEGABYTE,
+  unpackedBytes: 64 * MEGABYTE,
+  rowCount: 150_000,
+  /** Blank rows included. It is the height of an Excel sheet. */
+  lineCount: 1_048_576,
+  columnCount: 100,
+  /** Rows times columns, summed over a workbook's sheets. */
+  cellCount: 3_000_000,
+  /** The most entries, skipped rows or problems that one reply lists. */
+  listedCount: 100,
+} as const;
+
+export const IMPORT_LIMIT_MESSAGES = {
+  fileBytes: 'This file is too large. The most is 20 MB',
+  unpackedBytes: 'This workbook is too large. The most is 64 MB once unpacked',
+  rowCount: 'This file has too many rows. The most is 150,000',
+  columnCount: 'This file has too many columns. The most is 100',
+  cellCount: 'This file has too many cells. The most is 3,000,000',
+} as const;

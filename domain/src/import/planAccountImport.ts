@@ -1,0 +1,83 @@
+import type { Bank } from '../bank/bank';
+import { getFamily, getFamilyToday, getLedger } from '../bank/queries';
+import { formatMonth } from '../calendar/formatDate';
+import { addMonths, getLastCompletedMonth, getMonth, type Month } from '../calendar/month';
+import { isManualKind, type Transaction } from '../ledger/transaction';
+import type { ImportOptions, ImportProblem } from '../protocol/imports';
+import { getBalanceBefore, listClosedMonthProblems } from './checkAgainstLedger';
+import { checkBalanceColumn } from './checkBalanceColumn';
+import { type AccountEntry, getEarliestDay } from './entry';
+import { findDuplicates, type IdentifiedEntry } from './findDuplicates';
+import { isProblem } from './readRow';
+
+/** What an import does to one account. */
+export interface AccountPlan {
+  accountId: string;
+  newEntries: IdentifiedEntry[];
+  duplicates: IdentifiedEntry[];
+  lastInterestMonth: Month | null;
+  interestPaidThrough: Month | null;
+  problems: ImportProblem[];
+}
+
+interface PlanContext {
+  bank: Bank;
+  options: ImportOptions;
+  importId: string;
+  nowMs: number;
+  /** The deleted transactions of imports that are not undone. */
+  deletedImports: readonly Transaction[];
+}
+
+function checkRequestedMonth(
+  requested: Month,
+  lastInterestMonth: Month | null,
+  lastCompletedMonth: Month,
+): ImportProblem[] {
+  if (requested > lastCompletedMonth) {
+    return [{ line: null, message: `${formatMonth(requested)} is not over yet` }];
+  }
+  // Interest dated early in a month may be the previous month's, but no older.
+  if (lastInterestMonth !== null && requested < addMonths(lastInterestMonth, -1)) {
+    const message = `The file has interest in ${formatMonth(lastInterestMonth)}, so the months after ${formatMonth(requested)} would be paid twice`;
+    return [{ line: null, message }];
+  }
+  return [];
+}
+
+export function planAccountImport(
+  accountId: string,
+  fileEntries: readonly AccountEntry[],
+  { bank, options, importId, nowMs, deletedImports }: PlanContext,
+): AccountPlan {
+  const ledger = getLedger(bank, accountId);
+  const checked = checkBalanceColumn(fileEntries, {
+    priorMills: getBalanceBefore(ledger, getEarliestDay(fileEntries)),
+    scale: getFamily(bank).finestScale,
+    fixes: options.fixes ?? [],
+  });
+  const deleted = deletedImports.filter((row) => row.accountId === accountId);
+  const known = ledger.transactions.concat(deleted);
+  const entries = findDuplicates(isProblem(checked) ? fileEntries : checked, known, importId);
+  const newEntries = entries.filter((entry) => !entry.isDuplicate);
+
+  const interestEntries = newEntries.filter(({ kind }) => !isManualKind(kind));
+  const interestMonths = interestEntries.map(({ date }) => getMonth(date)).sort();
+  const lastInterestMonth = interestMonths.pop() ?? null;
+  const lastCompletedMonth = getLastCompletedMonth(getFamilyToday(bank, nowMs));
+  const isInterestCurrent = lastInterestMonth !== null && lastInterestMonth > lastCompletedMonth;
+  const requested = options.interestPaidThrough;
+
+  return {
+    accountId,
+    newEntries,
+    duplicates: entries.filter((entry) => entry.isDuplicate),
+    lastInterestMonth,
+    interestPaidThrough: requested ?? (isInterestCurrent ? lastCompletedMonth : lastInterestMonth),
+    problems: [
+      ...(isProblem(checked) ? [checked] : []),
+      ...(requested ? checkRequestedMonth(requested, lastInterestMonth, lastCompletedMonth) : []),
+      ...listClosedMonthProblems(ledger, newEntries),
+    ],
+  };
+}
