@@ -94,11 +94,14 @@ export class Engine {
   }
 
   /** Signs out on this device, and erases the user's local data. */
-  endSession(): Promise<Outcome> {
-    return this.dispatch({ type: 'signedOut' }, (record) => {
-      this.closeSession('signedOut');
+  async endSession(): Promise<Outcome> {
+    const outcome = await this.dispatch({ type: 'signedOut' }, (record) => {
+      this.activeSession?.close();
+      this.activeSession = null;
       return clearUserData(this.ports, record, 'all');
     });
+    if (!outcome.ok) await this.reload();
+    return outcome;
   }
 
   /** Handles a 401: the fetched copy goes, and the outbox stays for the next sign-in. */

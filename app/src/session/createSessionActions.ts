@@ -7,7 +7,7 @@ import { createGuardedApi } from './createGuardedApi';
 import type { Engine } from './Engine';
 import { createFailure, type Outcome, SUCCESS } from './outcome';
 import { parseServerUrl } from './parseServerUrl';
-import { writeAccessToken } from './sessionStorage';
+import { clearUserData, writeAccessToken } from './sessionStorage';
 
 export function createSessionActions(engine: Engine) {
   const { ports } = engine;
@@ -19,8 +19,17 @@ export function createSessionActions(engine: Engine) {
     if (!response.ok) return response;
     const { accessToken, actor } = response;
     const identity = { signInId: ports.createId(), actor, email };
-    const outcome = await engine.dispatch({ type: 'signedIn', serverUrl, identity }, () =>
-      writeAccessToken(ports, { signInId: identity.signInId, accessToken }),
+    const outcome = await engine.dispatch(
+      { type: 'signedIn', serverUrl, identity },
+      async (previous) => {
+        // The same address with a new id means that its bank was deleted: nobody can send that outbox.
+        const isOrphaned =
+          email !== null &&
+          previous.identity?.email === email &&
+          previous.identity.actor.id !== actor.id;
+        await clearUserData(ports, previous, isOrphaned ? 'all' : 'copy');
+        await writeAccessToken(ports, { signInId: identity.signInId, accessToken });
+      },
     );
     if (!outcome.ok) revokeToken(ports, serverUrl, accessToken);
     return outcome;
