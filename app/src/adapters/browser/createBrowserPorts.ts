@@ -8,6 +8,7 @@ import type {
 } from '../../ports';
 import { createSharedPorts } from '../createSharedPorts';
 import { describeBrowser } from './describeBrowser';
+import { withPersistenceRequest } from './withPersistenceRequest';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
 const TOKEN_KEY = 'token';
@@ -52,7 +53,7 @@ export function createBrowserPorts(): Ports {
   const sharedPorts = createSharedPorts(describeBrowser(navigator.userAgent));
   return {
     ...sharedPorts,
-    tokenStore: createTokenStore(sharedPorts.storage),
+    tokenStore: withPersistenceRequest(createTokenStore(sharedPorts.storage)),
     storageSignal: createStorageSignal(),
     connectivity,
     foreground,
