@@ -15,6 +15,12 @@ import { getInitialRoute, getRoutes } from './routeTable';
 
 const Stack = createNativeStackNavigator();
 
+const screenOptions = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, which would take drags from charts and sliders.
+  fullScreenGestureEnabled: false,
+};
+
 interface AudienceNavigatorProps {
   audience: Audience;
   reloadApp?: () => void;
@@ -33,7 +39,7 @@ export const AudienceNavigator = memo(function AudienceNavigator({
           <NavigationContainer theme={navigationTheme} linking={createLinking(audience)}>
             <Stack.Navigator
               initialRouteName={getInitialRoute(audience).name}
-              screenOptions={{ headerShown: false }}
+              screenOptions={screenOptions}
             >
               {getRoutes(audience).map((route) => (
                 <Stack.Screen key={route.name} name={route.name} options={{ title: route.title }}>

@@ -1,0 +1,87 @@
+import { goOffline, goOnline } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import { getButton, getField, getScreenTitle, getText } from '../support/locators';
+
+const CHILD_SCREEN_CHUNK = '**/assets/ChildScreen-*.js';
+
+test('Back, Forward, reload and typed addresses open the right screen', async ({
+  family,
+  openDevice,
+}) => {
+  const ava = await family.addChild('Ava');
+  const page = await openDevice({ email: family.email });
+
+  await getButton(page, /^Ava, total/).click();
+  await expect(page).toHaveURL(`/child/${ava.id}`);
+  await page.goBack();
+  await expect(getScreenTitle(page)).toHaveText('Maple Bank');
+  await page.goForward();
+  await expect(getScreenTitle(page)).toHaveText('Ava');
+
+  await page.reload();
+  await expect(getScreenTitle(page)).toHaveText('Ava');
+  await getButton(page, 'Back').click();
+  await expect(getScreenTitle(page)).toHaveText('Maple Bank');
+
+  await page.goto('/child/unknown');
+  await expect(getText(page, 'This child is no longer in your bank.')).toBeVisible();
+  await page.goto('/unknown/path');
+  await expect(getScreenTitle(page)).toHaveText('Maple Bank');
+});
+
+test("the browser's Back asks before it discards typed text", async ({ family, openDevice }) => {
+  const page = await openDevice({ email: family.email });
+  await getButton(page, 'Add child').click();
+  await getField(page, 'Name').fill('Ava');
+
+  await page.goBack();
+  await getButton(page, 'Keep editing').click();
+  await expect(getField(page, 'Name')).toHaveValue('Ava');
+  await expect(page).toHaveURL('/add-child');
+
+  await page.goBack();
+  await getButton(page, 'Discard').click();
+  await expect(getText(page, 'Add your first child')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});
+
+test('a screen whose script failed to load opens after Try again', async ({
+  family,
+  openDevice,
+}) => {
+  await family.addChild('Ava');
+  const page = await openDevice({ email: family.email, serviceWorkers: 'block' });
+  await page.route(CHILD_SCREEN_CHUNK, (route) => route.abort());
+  await page.reload();
+  await getButton(page, /^Ava, total/).click();
+  await expect(getText(page, 'This screen could not be loaded')).toBeVisible();
+
+  await page.unroute(CHILD_SCREEN_CHUNK);
+  await getButton(page, 'Try again').click();
+
+  await expect(getScreenTitle(page)).toHaveText('Ava');
+});
+
+test('a screen that throws offers a way back and keeps the outbox', async ({
+  family,
+  openDevice,
+}) => {
+  const page = await openDevice({ email: family.email, serviceWorkers: 'block' });
+  const body = 'export function ChildScreen() { throw new Error("Injected render error"); }';
+  await page.route(CHILD_SCREEN_CHUNK, (route) =>
+    route.fulfill({ contentType: 'text/javascript', body }),
+  );
+  await page.goto('/add-child');
+  await getField(page, 'Name').fill('Ava');
+  await goOffline(page);
+  await getButton(page, 'Save').click();
+
+  await getButton(page, /^Ava, total/).click();
+  await expect(getScreenTitle(page)).toHaveText('Something went wrong');
+  await getButton(page, 'Back to the start').click();
+
+  await expect(getScreenTitle(page)).toHaveText('Maple Bank');
+  await expect(getText(page, '1 change saved to send later')).toBeVisible();
+  await goOnline(page);
+  await expect.poll(() => family.pullRows('children')).toMatchObject([{ name: 'Ava' }]);
+});
