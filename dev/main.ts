@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import { fileURLToPath } from 'node:url';
 import { describeDatabaseError } from './describeDatabaseError';
 import { createDatabaseIfMissing, getDatabaseUrl } from './postgres';
 import { startVite } from './startVite';
@@ -31,10 +30,9 @@ await createDatabaseIfMissing(DATABASE_NAME).catch((error) => {
 const apiPort = await findFreePort(Number(process.env.PORT ?? DEFAULT_API_PORT));
 const vite = await startVite(HOST, `http://${HOST}:${apiPort}`);
 
-const tsxPath = fileURLToPath(import.meta.resolve('tsx/cli'));
 const serverWatcher = spawn(
   process.execPath,
-  [tsxPath, 'watch', '--clear-screen=false', 'dev/startDevServer.ts'],
+  ['--watch', '--watch-preserve-output', '--import=tsx', 'dev/startDevServer.ts'],
   {
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {

@@ -2,6 +2,7 @@ import './configureZod';
 import { createRoot } from 'react-dom/client';
 import { createBrowserPorts } from '../src/adapters/browser/createBrowserPorts';
 import { createApp } from '../src/createApp';
+import { startServiceWorker } from './serviceWorker';
 
 const container = document.getElementById('root');
 if (!container) throw new Error('index.html has no element with id="root"');
@@ -9,3 +10,4 @@ if (!container) throw new Error('index.html has no element with id="root"');
 const App = createApp(createBrowserPorts(), () => location.reload());
 
 createRoot(container).render(<App />);
+startServiceWorker();

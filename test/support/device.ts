@@ -38,7 +38,15 @@ export async function openDevice(
   return page;
 }
 
+export async function waitForServiceWorker(page: Page): Promise<void> {
+  // The app registers its service worker at the first interaction.
+  await page.keyboard.press('Shift');
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+}
+
+/** Cuts the connection, after the service worker has cached the screens that are not loaded yet. */
 export async function goOffline(page: Page): Promise<void> {
+  await waitForServiceWorker(page);
   await page.context().setOffline(true);
 }
 

@@ -2,11 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 /** Relative to the repository root, from which every test command runs. */
-const ENTRY_PATH = 'server/dist/main.js';
+export const BUILD_DIRECTORY = 'server/dist';
 
 export interface BuiltServerOptions {
   databaseUrl: string;
   smtpUrl: string;
+  buildDirectory?: string;
   /** Overrides, such as PORT to restart on the same address. */
   settings?: Record<string, string | undefined>;
 }
@@ -22,7 +23,8 @@ export interface BuiltServer {
 
 /** Starts the production build as a child process on a free loopback port. */
 export async function startBuiltServer(options: BuiltServerOptions): Promise<BuiltServer> {
-  const child = spawn(process.execPath, [ENTRY_PATH], {
+  const entryPath = `${options.buildDirectory ?? BUILD_DIRECTORY}/main.js`;
+  const child = spawn(process.execPath, [entryPath], {
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...process.env,
@@ -54,7 +56,7 @@ export async function startBuiltServer(options: BuiltServerOptions): Promise<Bui
       }
     });
     closed.then(
-      () => reject(new Error(`${ENTRY_PATH} exited before listening:\n${output}`)),
+      () => reject(new Error(`${entryPath} exited before listening:\n${output}`)),
       reject,
     );
   });
