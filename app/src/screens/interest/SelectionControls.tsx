@@ -1,0 +1,57 @@
+import { formatMonth } from '@bank/domain/calendar/formatDate';
+import type { Month } from '@bank/domain/calendar/month';
+import type { InterestBacklog } from '@bank/domain/interest/backlog';
+import { needsCatchUp, type InterestSelection } from '@bank/domain/interest/interestSelection';
+import { MonthSelector } from '../../ui/MonthSelector';
+import { Notice } from '../../ui/Notice';
+import { SegmentedChoice } from '../../ui/SegmentedChoice';
+
+const TYPE_OPTIONS = [
+  { value: 'CATCH_UP', label: 'Catch up' },
+  { value: 'RUN', label: 'One month' },
+] as const;
+
+interface SelectionControlsProps {
+  selection: InterestSelection;
+  backlog: InterestBacklog;
+  lastMonth: Month;
+  onChange: (fields: Partial<InterestSelection>) => void;
+}
+
+export function SelectionControls({
+  selection,
+  backlog,
+  lastMonth,
+  onChange,
+}: SelectionControlsProps) {
+  const [oldestWaitingMonth] = backlog.waitingMonths;
+  const isSingleMonth = selection.type === 'RUN';
+  return (
+    <>
+      {needsCatchUp(backlog) && (
+        <SegmentedChoice
+          label="Months to calculate"
+          options={TYPE_OPTIONS}
+          value={selection.type}
+          onChange={(type) => onChange({ type })}
+        />
+      )}
+      {isSingleMonth && (
+        <MonthSelector
+          month={selection.month}
+          max={lastMonth}
+          onChange={(month) => onChange({ month })}
+        />
+      )}
+      {isSingleMonth &&
+        oldestWaitingMonth !== undefined &&
+        oldestWaitingMonth < selection.month && (
+          <Notice
+            tone="warning"
+            title="An earlier month has not been calculated"
+            message={`Start with ${formatMonth(oldestWaitingMonth)}, so that its interest earns interest too.`}
+          />
+        )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export const INTEREST_OFFLINE_MESSAGE = 'Connect to calculate interest';
