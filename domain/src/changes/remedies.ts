@@ -37,13 +37,15 @@ export function listRemedies(bank: Bank, change: Change, reason: string, today: 
     return listChildren(bank).length > 0 ? ['MOVE_TO_CHILD'] : [];
   }
   if (FINAL_REASONS.includes(reason)) return [];
+  if (entry === undefined) return ['RETRY'];
+  if (!isNewEntry && reason === 'MONTH_CLOSED') return ['CORRECT'];
+  if (change.row.deleted) return ['RETRY'];
 
   const remedies: Remedy[] = [];
-  if (isNewEntry && entry.date !== today && DATE_REASONS.includes(reason))
-    remedies.push('DATE_TODAY');
-  if (entry && reason === 'MONTH_CLOSED') remedies.push('CORRECT');
-  remedies.push(entry && !change.row.deleted ? 'EDIT' : 'RETRY');
-  return remedies;
+  const canBeRedated = isNewEntry && entry.date !== today;
+  if (canBeRedated && DATE_REASONS.includes(reason)) remedies.push('DATE_TODAY');
+  if (reason === 'MONTH_CLOSED') remedies.push('CORRECT');
+  return [...remedies, 'EDIT'];
 }
 
 /** Returns `change` as a new edit with `overrides` applied. Submitting it validates the fields. */
