@@ -1,9 +1,8 @@
 import { getMonth } from '@bank/domain/calendar/month';
-import { formatRate } from '@bank/domain/interest/rate';
+import { describeBaseRate } from '@bank/domain/interest/describeBaseRate';
 import { getCurrentTerms } from '@bank/domain/interest/terms';
 import { ACCOUNT_NAMES, getBalanceMills, type Account } from '@bank/domain/ledger/account';
 import { mdiChevronRight } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useBank, useToday } from '../../state/bankHooks';
 import { AmountText } from '../../ui/AmountText';
@@ -13,19 +12,11 @@ import { LeafCard } from '../../ui/LeafCard';
 import { useAppTheme } from '../../ui/theme/theme';
 import { spacing } from '../../ui/theme/tokens';
 
-export function AccountTile({ account }: { account: Account }) {
-  const navigation = useNavigation();
+export function AccountTile({ account, onPress }: { account: Account; onPress: () => void }) {
   const { colors } = useAppTheme();
-  const { baseRate, teachingRate } = getCurrentTerms(useBank(), account, getMonth(useToday()));
-  const rate =
-    teachingRate === null
-      ? `${formatRate(baseRate)} a year`
-      : `${formatRate(teachingRate)} a month`;
+  const terms = getCurrentTerms(useBank(), account, getMonth(useToday()));
   return (
-    <LeafCard
-      style={styles.tile}
-      onPress={() => navigation.navigate('Account', { accountId: account.id })}
-    >
+    <LeafCard style={styles.tile} onPress={onPress}>
       <View style={styles.header}>
         <AppText variant="label" tone="primary">
           {ACCOUNT_NAMES[account.type]}
@@ -33,7 +24,7 @@ export function AccountTile({ account }: { account: Account }) {
         <Icon path={mdiChevronRight} color={colors.primary} />
       </View>
       <AmountText mills={getBalanceMills(account)} size="large" />
-      <AppText variant="secondary">{rate}</AppText>
+      <AppText variant="secondary">{describeBaseRate(terms)}</AppText>
     </LeafCard>
   );
 }

@@ -10,6 +10,7 @@ import { Screen } from '../../ui/Screen';
 import { ChildTheme } from '../../ui/theme/ChildTheme';
 import { spacing } from '../../ui/theme/tokens';
 import { AccountTile } from './AccountTile';
+import { ChildLinks } from './ChildLinks';
 import { TotalCard } from './TotalCard';
 
 export function ChildScreen({ navigation, route }: ScreenProps<'Child'>) {
@@ -37,10 +38,15 @@ export function ChildScreen({ navigation, route }: ScreenProps<'Child'>) {
             <TotalCard childId={childId} />
             <View style={styles.tiles}>
               {listChildLedgers(bank, childId).map(({ account }) => (
-                <AccountTile key={account.id} account={account} />
+                <AccountTile
+                  key={account.id}
+                  account={account}
+                  onPress={() => navigation.navigate('Account', { accountId: account.id })}
+                />
               ))}
             </View>
           </View>
+          <ChildLinks child={child} />
         </Columns>
       </Screen>
     </ChildTheme>

@@ -5,13 +5,14 @@ import { useIsOnline } from '../../state/syncHooks';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { INTEREST_OFFLINE_MESSAGE } from '../interest/offlineMessage';
 import { useInterestReminder } from './useInterestReminder';
 
 export function HomeActions({ hasChildren }: { hasChildren: boolean }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const reminder = useInterestReminder();
-  const caption = isOnline ? reminder : 'Connect to calculate interest';
+  const caption = isOnline ? reminder : INTEREST_OFFLINE_MESSAGE;
   return (
     <>
       {caption !== null && (
