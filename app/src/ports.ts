@@ -61,6 +61,23 @@ export interface ServerPolicy {
   allowsPlainHttp: boolean;
 }
 
+export interface PickedFile {
+  name: string;
+  /** Null when the platform does not report it. */
+  sizeBytes: number | null;
+  readBytes(): Promise<ArrayBuffer>;
+}
+
+export interface Files {
+  /** Files and pages leave through the share sheet, not as downloads and printouts. */
+  usesShareSheet: boolean;
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  saveFile(file: { name: string; mimeType: string; bytes: ArrayBuffer }): Promise<void>;
+  /** `html` is a whole, self-contained document. `name` has no extension. */
+  printPage(page: { name: string; html: string }): Promise<void>;
+}
+
 /** Everything that the app needs from its platform. Each entry point builds its own. */
 export interface Ports {
   storage: KeyValueStorage;
@@ -73,6 +90,7 @@ export interface Ports {
   createId: () => string;
   httpAdapter: AxiosAdapter;
   openSocket: (url: string, handlers: SocketHandlers) => Socket;
+  files: Files;
   device: DeviceInfo;
   server: ServerPolicy;
 }

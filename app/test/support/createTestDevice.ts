@@ -4,6 +4,7 @@ import type { DeviceInfo, Ports, Signal, SocketHandlers } from '../../src/ports'
 import { createEmitter } from './createEmitter';
 import { createHttpAdapter, type HttpHandler, type HttpRequest } from './createHttpAdapter';
 import { createManualClock } from './createManualClock';
+import { createMemoryFiles } from './createMemoryFiles';
 import { createMemoryStorage, type StorageInterceptor } from './createMemoryStorage';
 
 interface DeviceBackend {
@@ -58,6 +59,7 @@ export function createTestDevice(backend: DeviceBackend, options: TestDeviceOpti
       createId,
       httpAdapter: createHttpAdapter(sendRequest),
       openSocket,
+      files: device.files,
       device: {
         name: 'Test device',
         locale: 'en-IE',
@@ -74,6 +76,7 @@ export function createTestDevice(backend: DeviceBackend, options: TestDeviceOpti
     disk: new Map<string, string>(),
     clock: createManualClock(backend.clock.now() + clockErrorMs),
     foreground: createEmitter(),
+    files: createMemoryFiles(),
     /** Replace it to inject network faults. */
     handleRequest: ((request) => backend.handleRequest(request)) as HttpHandler,
     /** Replace it to inject storage faults. */

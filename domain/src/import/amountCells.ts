@@ -44,7 +44,7 @@ export function parseRoundedCell(cell: Cell, syntax: AmountSyntax): ParsedAmount
   const exact = parseAmountCell(cell, syntax);
   if (exact.ok || exact.cause !== 'TOO_MANY_DECIMALS') return exact;
   const signed = splitAmountText(toAmountText(cell, syntax.decimalMark));
-  const [whole, fraction] = signed?.digits.split(syntax.decimalMark) ?? [];
+  const [, whole, fraction] = /^(.*)[.,](\d+)$/.exec(signed?.digits ?? '') ?? [];
   if (whole === undefined || fraction === undefined) return exact;
 
   const truncatedMinor = Number(whole.replace(/\D/g, '') + fraction.slice(0, syntax.scale));
@@ -76,9 +76,9 @@ export function detectDecimalMark(
     else if (GROUPED_OR_DECIMAL.test(digits)) ambiguous ??= { digits, line };
   }
 
+  if (!ambiguous) return { mark: null, problem: null };
   if (counts['.'] > counts[',']) return { mark: '.', problem: null };
   if (counts[','] > counts['.']) return { mark: ',', problem: null };
-  if (!ambiguous) return { mark: null, problem: null };
   if (scale === 0) return { mark: ambiguous.digits.includes(',') ? '.' : ',', problem: null };
   if (impliedMark) return { mark: impliedMark, problem: null };
   const message = `"${ambiguous.digits}" can be read in two ways. Which mark does this file use for decimals?`;

@@ -19,14 +19,11 @@ export type ColumnRole = (typeof COLUMN_ROLES)[number];
 /** Each non-zero cell in a column with one of these roles is one entry. */
 export const AMOUNT_ROLES: readonly ColumnRole[] = ['amount', 'moneyIn', 'moneyOut', 'interest'];
 
-/** The roles that several columns may share. */
-export const REPEATABLE_ROLES: readonly ColumnRole[] = [
-  'moneyIn',
-  'moneyOut',
-  'interest',
-  'note',
-  'ignore',
-];
+/** A sheet may have several such columns, as in "Allowance" and "Gifts". */
+export const SUMMED_ROLES: readonly ColumnRole[] = ['moneyIn', 'moneyOut', 'interest'];
+
+/** The roles that a user may give to several columns. */
+export const REPEATABLE_ROLES: readonly ColumnRole[] = [...SUMMED_ROLES, 'note', 'ignore'];
 
 /** A sheet's data rows, with the role of each column. */
 export interface Table {

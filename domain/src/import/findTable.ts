@@ -1,6 +1,12 @@
 import type { ImportProblem } from '../protocol/imports';
 import { isAmountCell, isBlankAmount } from './amountCells';
-import { AMOUNT_ROLES, type ColumnRole, REPEATABLE_ROLES, type Table } from './columnRoles';
+import {
+  AMOUNT_ROLES,
+  type ColumnRole,
+  REPEATABLE_ROLES,
+  SUMMED_ROLES,
+  type Table,
+} from './columnRoles';
 import { isDateCell } from './dateCells';
 import { findHeaderRole } from './headerNames';
 import { findStatedKind } from './kindLabels';
@@ -62,6 +68,7 @@ function getNamedRole(header: Cell, sample: readonly Cell[]): ColumnRole {
   const role = findHeaderRole(header) ?? 'ignore';
   const hasPercentSign = (cell: Cell) => String(cell).includes('%');
   if (role === 'interest' && [header, ...sample].some(hasPercentSign)) return 'ignore';
+  if (role === 'note' && sample.length === 0) return 'ignore';
   if (role === 'kind' && isMostly(sample, isNumberCell)) return 'ignore';
   return role;
 }
@@ -76,7 +83,7 @@ function detectRoles(header: SheetRow | null, samples: readonly Cell[][]): Colum
   const roles = samples
     .map((sample, index) => getNamedRole(header?.cells[index] ?? '', sample))
     .map((role, index, named) =>
-      REPEATABLE_ROLES.includes(role) || named.indexOf(role) === index ? role : 'ignore',
+      SUMMED_ROLES.includes(role) || named.indexOf(role) === index ? role : 'ignore',
     );
   const listUnassigned = (matches: (sample: Cell[]) => boolean) =>
     samples.flatMap((sample, index) => (roles[index] === 'ignore' && matches(sample) ? index : []));

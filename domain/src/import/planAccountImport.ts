@@ -1,13 +1,13 @@
 import type { Bank } from '../bank/bank';
 import { getFamily, getFamilyToday, getLedger } from '../bank/queries';
-import { formatMonth } from '../calendar/formatDate';
-import { addMonths, getLastCompletedMonth, getMonth, type Month } from '../calendar/month';
+import { getLastCompletedMonth, getMonth, type Month } from '../calendar/month';
 import { isManualKind, type Transaction } from '../ledger/transaction';
 import type { ImportOptions, ImportProblem } from '../protocol/imports';
 import { getBalanceBefore, listClosedMonthProblems } from './checkAgainstLedger';
 import { checkBalanceColumn } from './checkBalanceColumn';
 import { type AccountEntry, getEarliestDay } from './entry';
 import { findDuplicates, type IdentifiedEntry } from './findDuplicates';
+import { checkPaidThrough } from './interestPaidThrough';
 import { isProblem } from './readRow';
 
 /** What an import does to one account. */
@@ -27,22 +27,6 @@ interface PlanContext {
   nowMs: number;
   /** The deleted transactions of imports that are not undone. */
   deletedImports: readonly Transaction[];
-}
-
-function checkRequestedMonth(
-  requested: Month,
-  lastInterestMonth: Month | null,
-  lastCompletedMonth: Month,
-): ImportProblem[] {
-  if (requested > lastCompletedMonth) {
-    return [{ line: null, message: `${formatMonth(requested)} is not over yet` }];
-  }
-  // Interest dated early in a month may be the previous month's, but no older.
-  if (lastInterestMonth !== null && requested < addMonths(lastInterestMonth, -1)) {
-    const message = `The file has interest in ${formatMonth(lastInterestMonth)}, so the months after ${formatMonth(requested)} would be paid twice`;
-    return [{ line: null, message }];
-  }
-  return [];
 }
 
 export function planAccountImport(
@@ -76,7 +60,7 @@ export function planAccountImport(
     interestPaidThrough: requested ?? (isInterestCurrent ? lastCompletedMonth : lastInterestMonth),
     problems: [
       ...(isProblem(checked) ? [checked] : []),
-      ...(requested ? checkRequestedMonth(requested, lastInterestMonth, lastCompletedMonth) : []),
+      ...(requested ? checkPaidThrough(requested, lastInterestMonth, lastCompletedMonth) : []),
       ...listClosedMonthProblems(ledger, newEntries),
     ],
   };

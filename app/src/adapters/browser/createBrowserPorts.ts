@@ -7,6 +7,7 @@ import type {
   Unsubscribe,
 } from '../../ports';
 import { createSharedPorts } from '../createSharedPorts';
+import { browserFiles } from './browserFiles';
 import { describeBrowser } from './describeBrowser';
 import { withPersistenceRequest } from './withPersistenceRequest';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
@@ -57,6 +58,7 @@ export function createBrowserPorts(): Ports {
     storageSignal: createStorageSignal(),
     connectivity,
     foreground,
+    files: browserFiles,
     server: { defaultUrl: location.origin, isEditable: false, allowsPlainHttp: true },
   };
 }

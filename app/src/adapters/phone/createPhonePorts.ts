@@ -10,6 +10,7 @@ import type {
   TokenStore,
 } from '../../ports';
 import { createSharedPorts } from '../createSharedPorts';
+import { phoneFiles } from './phoneFiles';
 
 const service = 'app.childrensavings.session';
 
@@ -64,6 +65,7 @@ export function createPhonePorts(server: ServerPolicy): Ports {
     tokenStore,
     storageSignal,
     foreground,
+    files: phoneFiles,
     connectivity: createConnectivity(),
     server,
   };
