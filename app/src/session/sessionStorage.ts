@@ -61,9 +61,10 @@ export async function clearUserData(
   extent: 'all' | 'copy',
 ): Promise<void> {
   if (!identity) return;
+  // Without its token, data that a kill left half removed is never opened.
+  await tokenStore.clear();
   const prefix =
     getUserPrefix(serverUrl, identity.actor.id) + (extent === 'copy' ? COPY_PREFIX : '');
   const keys = await storage.getAllKeys();
   await storage.removeMany(keys.filter((key) => key.startsWith(prefix)));
-  await tokenStore.clear();
 }

@@ -24,7 +24,7 @@ export interface Delta {
   rows: Rows;
 }
 
-export function countRows(rows: Rows): number {
+function countRows(rows: Rows): number {
   return Object.values(rows).reduce((sum, tableRows) => sum + tableRows.length, 0);
 }
 

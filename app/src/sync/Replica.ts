@@ -1,14 +1,14 @@
 import { EMPTY_BANK, putRows } from '@bank/domain/bank/bank';
-import { findFamily } from '@bank/domain/bank/queries';
 import { createChange, type Edit } from '@bank/domain/changes/createChange';
 import type { Refusal } from '@bank/domain/changes/refusal';
 import type { Actor } from '@bank/domain/family/actor';
 import type { KeyValueStorage, Ports } from '../ports';
-import { type Copy, CopyStore, countRows, type Delta } from './CopyStore';
+import { type Copy, CopyStore, type Delta } from './CopyStore';
 import { createMutex } from './createMutex';
 import { Outbox } from './Outbox';
 import type { OutboxEntry, RefusedChange } from './outboxEntry';
 import { decideEntry, extendOverlay, type Overlay, replayOutbox } from './overlay';
+import type { Pull } from './pullDelta';
 import { START_CURSOR } from './segments';
 import { ServerClock } from './ServerClock';
 
@@ -78,23 +78,24 @@ export class Replica {
     return this.outbox.listQueued();
   }
 
-  /** Before Setup there is no cursor to keep: the user may yet join a family with older rows. */
-  getPullCursor(): string {
-    return this.copy && findFamily(this.copy.bank) ? this.copy.cursor : START_CURSOR;
+  getCursor(): string {
+    return this.copy?.cursor ?? START_CURSOR;
   }
 
   /** Shows a complete pull, stores it, and only then removes the entries `accepted` before it. */
-  async applyPull(delta: Delta, accepted: readonly OutboxEntry[]): Promise<void> {
-    if (delta.from === START_CURSOR) await this.copyStore.clear();
-    const isNews = delta.to !== this.copy?.cursor;
-    const copy = await this.runExclusive(() => this.advanceCopy(delta));
+  async applyPull({ delta, wasReset }: Pull, accepted: readonly OutboxEntry[]): Promise<void> {
+    const hasAdvanced = delta.to !== delta.from;
+    const copy = await this.runExclusive(async () => {
+      if (wasReset) await this.copyStore.clear();
+      return this.advanceCopy(wasReset ? null : this.copy, delta);
+    });
     await this.clock.storeOffset();
     // A later cursor in memory was read from disk, where another tab had stored it.
     if (copy.cursor === delta.to) await this.copyStore.write(delta, copy.bank);
 
     if (accepted.length > 0) await this.changeOutbox(() => this.outbox.removeQueued(accepted));
-    else if (isNews && countRows(delta.rows) > 0) this.ports.storageSignal.publish();
-    if (isNews) await this.copyStore.compact();
+    else if (hasAdvanced) this.ports.storageSignal.publish();
+    if (hasAdvanced) await this.copyStore.compact();
   }
 
   markRefused(refusals: readonly RefusedChange[]): Promise<void> {
@@ -107,8 +108,7 @@ export class Replica {
     return this.changeOutbox(() => this.outbox.removeRefused(refused));
   }
 
-  private advanceCopy({ from, to, rows }: Delta): Copy {
-    const base = from === START_CURSOR ? null : this.copy;
+  private advanceCopy(base: Copy | null, { to, rows }: Delta): Copy {
     if (base && base.cursor >= to) return base;
     this.copy = { bank: putRows(base?.bank ?? EMPTY_BANK, rows), cursor: to };
     this.replay();

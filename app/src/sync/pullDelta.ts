@@ -5,7 +5,7 @@ import { pulledPageSchema } from './rowsSchemas';
 import { START_CURSOR } from './segments';
 import type { ServerClock } from './ServerClock';
 
-interface Pull {
+export interface Pull {
   delta: Delta;
   /** The server's database was restored to a time before `cursor`. */
   wasReset: boolean;

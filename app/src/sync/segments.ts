@@ -23,7 +23,7 @@ export function getPieceKey(
 }
 
 /** The keys describe the segments, so there is no index that two tabs could overwrite. */
-export function listSegments(storedKeys: readonly string[]): Segment[] {
+function listSegments(storedKeys: readonly string[]): Segment[] {
   const segmentsById = new Map<string, Segment>();
   for (const key of storedKeys) {
     if (!key.startsWith(COPY_PREFIX)) continue;

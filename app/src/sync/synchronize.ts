@@ -58,7 +58,7 @@ async function pushOrBisect(
     if (!isBodyRefusal(error)) throw error;
     if (batch.length > 1) return pushEntries(api, replica, batch, Math.ceil(batch.length / 2));
     // A proxy or captive portal that refuses everything fails this pull too, and the change stays queued.
-    await pullDelta(api, replica.clock, replica.getPullCursor());
+    await pullDelta(api, replica.clock, replica.getCursor());
     const refusal = {
       reason: error.status === 403 ? 'FORBIDDEN' : 'INVALID',
       message: error.message,
@@ -84,8 +84,8 @@ async function pushEntries(
 /** Sends the outbox in order, then pulls. It may be interrupted anywhere and run again. */
 export async function synchronize(api: ApiClient, replica: Replica): Promise<void> {
   const accepted = await pushEntries(api, replica, replica.listQueued(), LIMITS.changesPerBatch);
-  const { delta, wasReset } = await pullDelta(api, replica.clock, replica.getPullCursor());
+  const pull = await pullDelta(api, replica.clock, replica.getCursor());
   // The restore may have undone what was just accepted, so those changes are sent again.
-  await replica.applyPull(delta, wasReset ? [] : accepted);
-  if (wasReset && accepted.length > 0) await synchronize(api, replica);
+  await replica.applyPull(pull, pull.wasReset ? [] : accepted);
+  if (pull.wasReset && accepted.length > 0) await synchronize(api, replica);
 }
