@@ -1,7 +1,10 @@
 import * as z from 'zod';
+import { deriveId } from '../bank/deriveId';
 import { amountFields, daySchema, idSchema, rowFields } from '../bank/fields';
 import { createNameSchema } from '../bank/text';
 import { LIMITS } from '../limits';
+
+export const DEFAULT_GOAL_EMOJI = '🎁';
 
 export const goalSchema = z.object({
   ...rowFields,
@@ -14,3 +17,8 @@ export const goalSchema = z.object({
 });
 
 export type Goal = z.infer<typeof goalSchema>;
+
+/** Returns the id of the withdrawal that buying `goal` makes. */
+export function getPurchaseId(goal: Goal): string {
+  return deriveId('goal-purchase', goal.id);
+}

@@ -1,5 +1,4 @@
 import type * as z from 'zod';
-import { deriveId } from '../bank/deriveId';
 import { createRowFields, markDeleted } from '../bank/fields';
 import { getChildLedger, listOpenGoals } from '../bank/queries';
 import type { Rows } from '../bank/tables';
@@ -13,7 +12,7 @@ import { isRefusal, type Refusal, refuseAtLimit, refuseInvalid } from '../change
 import type { RuleContext, TableRule } from '../changes/tableRule';
 import { postEntry } from '../ledger/postEntry';
 import { LIMITS } from '../limits';
-import { type Goal, goalSchema } from './goal';
+import { getPurchaseId, type Goal, goalSchema } from './goal';
 
 const patchSchema = goalSchema
   .pick({
@@ -32,7 +31,7 @@ function saveOpenGoal(goal: Goal, context: RuleContext): Rows | Refusal {
   if (goal.boughtOn === null) return { goals: [goal] };
   const purchase = postEntry(
     {
-      id: deriveId('goal-purchase', goal.id),
+      id: getPurchaseId(goal),
       accountId: getChildLedger(context.bank, goal.childId, 'SAVINGS').account.id,
       kind: 'WITHDRAWAL',
       amountMinor: goal.amountMinor,

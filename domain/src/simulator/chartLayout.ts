@@ -18,7 +18,7 @@ interface Plot {
 }
 
 interface ChartOptions {
-  /** Ascending, with at least one element. Every series has one value for each day. */
+  /** Ascending, with at least one element. A series has at most one value for each day. */
   days: readonly Day[];
   maxMills: Mills;
   plot: Plot;
@@ -70,19 +70,19 @@ export function createChartLayout(options: ChartOptions): ChartLayout {
     })),
     getY,
     getLinePath(values) {
-      const generatePath = line<number>()
-        .x((x) => x)
-        .y((_, index) => getY(values[index] ?? 0))
+      const generatePath = line<Mills>()
+        .x((_, index) => xPositions[index] ?? 0)
+        .y(getY)
         .digits(PATH_DECIMAL_COUNT);
-      return generatePath(xPositions) ?? '';
+      return generatePath(values) ?? '';
     },
     getAreaPath(upper, lower = []) {
-      const generatePath = area<number>()
-        .x((x) => x)
+      const generatePath = area<Mills>()
+        .x((_, index) => xPositions[index] ?? 0)
         .y0((_, index) => getY(lower[index] ?? 0))
-        .y1((_, index) => getY(upper[index] ?? 0))
+        .y1(getY)
         .digits(PATH_DECIMAL_COUNT);
-      return generatePath(xPositions) ?? '';
+      return generatePath(upper) ?? '';
     },
   };
 }

@@ -40,6 +40,8 @@ export const DEFAULT_SCENARIO: Scenario = {
 /** All that does not depend on a `Scenario`, so that a slider move repeats no calendar work. */
 export interface ScenarioBaseline extends Baseline {
   currentTerms: InterestTerms;
+  /** The cap of the teaching rate, which may start in a later month. */
+  capMills: Mills | null;
   /** Savings' share of the pocket money as a weekly average, rounded to the minor unit. */
   averageWeeklyMills: Mills;
   weeklyPaydaysByMonth: ReadonlyMap<Month, { date: Day }[]>;
@@ -66,9 +68,11 @@ export function getScenarioBaseline(bank: Bank, childId: string, today: Day): Sc
   const schedules = listSchedules(bank, childId).filter((schedule) => !schedule.paused);
   const currentTerms = getCurrentTerms(bank, savings.account, getMonth(today));
   const weeklyPaydays = listWeeklyPaydays(schedules, today).map((date) => ({ date }));
+  const baseline = getBaseline(bank, savings, today, MAX_HORIZON_MONTHS);
   return {
-    ...getBaseline(bank, savings, today, MAX_HORIZON_MONTHS),
+    ...baseline,
     currentTerms,
+    capMills: baseline.months[MAX_HORIZON_MONTHS - 1]?.terms?.capMills ?? null,
     averageWeeklyMills: getAverageWeeklyMills(schedules, toMills(1, currentTerms.roundingScale)),
     weeklyPaydaysByMonth: groupByMonth(weeklyPaydays, getMonth(today)),
   };

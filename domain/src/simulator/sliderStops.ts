@@ -1,11 +1,12 @@
 import { type Mills, toMills } from '../money/mills';
-import { listMoneyTicks } from './chartLayout';
 import { findRoundAmount } from './roundAmounts';
 import type { ScenarioBaseline } from './scenario';
 import type { WhatIf } from './whatIf';
 
 const AMOUNT_STOP_COUNT = 40;
-const GUESS_STOP_COUNT = 100;
+const GUESS_STOP_COUNT = 60;
+const MIN_GUESS_MILLS = 10_000;
+const MIN_GUESS_RATIO = 50;
 const MIN_WEEKLY_MAXIMUM_MINOR = 2_000;
 const WEEKLY_MAXIMUM_MULTIPLIER = 4;
 const WEEKS_PER_YEAR = 52;
@@ -49,13 +50,18 @@ export function listSliderStops(baseline: ScenarioBaseline) {
 }
 
 /**
- * Lists the possible guesses. The largest is 1.2 to 2.1 times the answer before rounding, chosen by
- * the answer's last digit, so that the range does not disclose the answer.
+ * Lists the possible guesses, from the jar's amount upwards. The steps widen, so that a guess close
+ * to the jar is precise and the slider's range does not disclose the answer.
  */
-export function listGuessStops({ currentTerms }: ScenarioBaseline, whatIf: WhatIf): Mills[] {
-  const unitMills = toMills(1, currentTerms.roundingScale);
-  const answerMills = whatIf.finalMills.withInterest;
-  const lastDigit = Math.round(answerMills / unitMills) % 10;
-  const maxMills = Math.max(...listMoneyTicks(answerMills * (1.2 + lastDigit / 10)));
-  return listAmountStops(maxMills, GUESS_STOP_COUNT, unitMills);
+export function listGuessStops({ finalMills }: WhatIf): Mills[] {
+  const minMills = Math.max(finalMills.jar, MIN_GUESS_MILLS);
+  const maxRatio = Math.max(MIN_GUESS_RATIO, (2 * finalMills.withInterest) / minMills);
+  const stops = Array.from({ length: GUESS_STOP_COUNT + 1 }, (_, index) => {
+    const exponent = (index / GUESS_STOP_COUNT) ** 2;
+    return Number((minMills * maxRatio ** exponent).toPrecision(2));
+  });
+  return insertStop(
+    stops.filter((mills) => mills > finalMills.jar),
+    finalMills.jar,
+  );
 }

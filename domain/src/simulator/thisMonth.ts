@@ -12,6 +12,7 @@ import { projectPlan } from './projection';
 
 /** One account's current month if nothing changes. Pocket money that is still due counts. */
 export interface MonthForecast extends ReplayedMonth {
+  ledger: Ledger;
   terms: InterestTerms;
   /** The payday that will make the month's first lodgement, if there is none yet. */
   qualifyingPayday: Day | null;
@@ -28,6 +29,7 @@ export function forecastMonth(bank: Bank, ledger: Ledger, today: Day): MonthFore
   const terms = getCurrentTerms(bank, ledger.account, planned.month);
   return {
     ...replayed,
+    ledger,
     terms,
     qualifyingPayday: planned.hasLodgement ? null : (planned.payments[0]?.date ?? null),
     possibleBonusMills: calculateInterest(replayed.closingBeforeMills, true, terms).bonusMills,

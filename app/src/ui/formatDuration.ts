@@ -1,9 +1,6 @@
-const DAYS_PER_MONTH = 365.25 / 12;
+import { formatCount } from './formatCount';
 
-/** `(1, 'week')` gives "1 week", and `(3, 'week')` gives "3 weeks". */
-export function formatCount(count: number, unit: string): string {
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
-}
+const DAYS_PER_MONTH = 365.25 / 12;
 
 /** `18` gives "18 months", `24` gives "2 years", and `27` gives "2 years and 3 months". */
 export function formatMonthCount(monthCount: number): string {
