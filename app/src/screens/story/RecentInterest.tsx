@@ -1,0 +1,44 @@
+import { getLedger, listChildLedgers } from '@bank/domain/bank/queries';
+import { getMonth } from '@bank/domain/calendar/month';
+import { ACCOUNT_NAMES } from '@bank/domain/ledger/account';
+import { compareTransactions } from '@bank/domain/ledger/indexLedgers';
+import { isManualKind, KIND_NAMES, type Transaction } from '@bank/domain/ledger/transaction';
+import { getAmountMills } from '@bank/domain/money/mills';
+import { useState } from 'react';
+import { useBank } from '../../state/bankHooks';
+import { AmountText } from '../../ui/AmountText';
+import { AppText } from '../../ui/AppText';
+import { useFormat } from '../../ui/FormatContext';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { InterestExplanationDialog } from './InterestExplanationDialog';
+
+const ROW_COUNT = 6;
+
+export function RecentInterest({ childId }: { childId: string }) {
+  const bank = useBank();
+  const { formatMonth } = useFormat();
+  const [selected, setSelected] = useState<Transaction | null>(null);
+  const payments = listChildLedgers(bank, childId)
+    .flatMap(({ transactions }) => transactions.filter(({ kind }) => !isManualKind(kind)))
+    .sort(compareTransactions)
+    .slice(-ROW_COUNT)
+    .reverse();
+  if (payments.length === 0) return null;
+
+  return (
+    <Section title="Latest interest" gap="none">
+      <AppText tone="muted">Tap one to see its sum.</AppText>
+      {payments.map((payment) => (
+        <ListRow
+          key={payment.id}
+          title={`${KIND_NAMES[payment.kind]} for ${formatMonth(getMonth(payment.date))}`}
+          description={ACCOUNT_NAMES[getLedger(bank, payment.accountId).account.type]}
+          trailing={<AmountText signed tone="interest" mills={getAmountMills(payment)} />}
+          onPress={() => setSelected(payment)}
+        />
+      ))}
+      <InterestExplanationDialog transaction={selected} onDismiss={() => setSelected(null)} />
+    </Section>
+  );
+}

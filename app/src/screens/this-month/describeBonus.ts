@@ -1,0 +1,44 @@
+import { findForfeitingWithdrawal } from '@bank/domain/simulator/explainRun';
+import type { MonthForecast } from '@bank/domain/simulator/thisMonth';
+import type { Format } from '../../ui/FormatContext';
+import type { StatusTone } from '../../ui/statusColours';
+import { describeMissedBonus } from '../story/describeMissedBonus';
+
+interface BonusDescription {
+  tone: StatusTone;
+  title: string;
+  message: string;
+}
+
+/** Returns null in a bank that pays no bonus. */
+export function describeBonus(forecast: MonthForecast, format: Format): BonusDescription | null {
+  const { ledger, month, terms, bonusStatus, qualifyingPayday, possibleBonusMills } = forecast;
+  if (terms.bonusRate === 0) return null;
+  switch (bonusStatus) {
+    case 'EARNED': {
+      const reason = qualifyingPayday
+        ? `Pocket money goes in on ${format.formatDay(qualifyingPayday)}.`
+        : 'You have put money in.';
+      return {
+        tone: 'success',
+        title: 'Bonus on track',
+        message: `${reason} Take nothing out, and it is yours.`,
+      };
+    }
+    case 'NO_LODGEMENT': {
+      const reward =
+        possibleBonusMills > 0 ? `at least ${format.formatMoney(possibleBonusMills)} more` : 'it';
+      return {
+        tone: 'warning',
+        title: 'You can still earn the bonus',
+        message: `Put some money in and take nothing out, and you get ${reward}.`,
+      };
+    }
+    case 'WITHDRAWAL':
+      return {
+        tone: 'neutral',
+        title: 'Try for the bonus next month',
+        message: describeMissedBonus(findForfeitingWithdrawal(ledger, month), format),
+      };
+  }
+}

@@ -1,0 +1,53 @@
+import type { Mills } from '@bank/domain/money/mills';
+import { mdiTuneVariant } from '@mdi/js';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { useFormat } from '../../ui/FormatContext';
+import { LeafCard } from '../../ui/LeafCard';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+
+const CLOSE_GUESS_TOLERANCE = 0.05;
+
+interface GuessResultProps {
+  guessMills: Mills;
+  answerMills: Mills;
+  onClose: () => void;
+}
+
+function getFeedback(guessMills: Mills, answerMills: Mills) {
+  if (Math.abs(guessMills - answerMills) <= answerMills * CLOSE_GUESS_TOLERANCE) {
+    return { title: 'Great guess!', explanation: 'You know how money grows.' };
+  }
+  if (guessMills < answerMills) {
+    return {
+      title: 'Even more than you guessed!',
+      explanation:
+        'Most people expect a straight line. But interest earns its own interest, so the line bends upwards.',
+    };
+  }
+  return {
+    title: 'Not that much yet',
+    explanation: 'Interest starts slowly. The longer you wait, the faster it grows.',
+  };
+}
+
+export function GuessResult({ guessMills, answerMills, onClose }: GuessResultProps) {
+  const { formatMoney } = useFormat();
+  const { title, explanation } = getFeedback(guessMills, answerMills);
+  const comparison = `You guessed ${formatMoney(guessMills)}. It grows to ${formatMoney(answerMills)}.`;
+  useAnnouncement(comparison);
+  return (
+    <>
+      <LeafCard tinted>
+        <AppText variant="heading" role="heading" aria-level={2}>
+          {title}
+        </AppText>
+        <AppText variant="child" role="alert">
+          {comparison}
+        </AppText>
+        <AppText variant="child">{explanation}</AppText>
+      </LeafCard>
+      <Button icon={mdiTuneVariant} label="Try the sliders" onPress={onClose} />
+    </>
+  );
+}

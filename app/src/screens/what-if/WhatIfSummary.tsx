@@ -1,0 +1,64 @@
+import { getMonth } from '@bank/domain/calendar/month';
+import { LIMITS } from '@bank/domain/limits';
+import type { Scenario, ScenarioBaseline } from '@bank/domain/simulator/scenario';
+import {
+  type Doubling,
+  getDoubling,
+  MAX_DOUBLING_YEARS,
+  type WhatIf,
+} from '@bank/domain/simulator/whatIf';
+import { AppText } from '../../ui/AppText';
+import { type Format, useFormat } from '../../ui/FormatContext';
+import { formatMonthCount } from '../../ui/formatDuration';
+import { LeafCard } from '../../ui/LeafCard';
+
+interface WhatIfSummaryProps {
+  baseline: ScenarioBaseline;
+  scenario: Scenario;
+  whatIf: WhatIf;
+}
+
+function describeOutcome({ finalMills }: WhatIf, monthCount: number, { formatMoney }: Format) {
+  const { withInterest, jar, lateStart } = finalMills;
+  if (withInterest === 0) return 'Nothing grows from nothing. Try saving a little each week.';
+  const period = formatMonthCount(monthCount);
+  const gain =
+    withInterest > jar
+      ? `After ${period}, you have ${formatMoney(withInterest - jar)} more than in a jar.`
+      : `After ${period}, you have no more than in a jar.`;
+  if (withInterest === lateStart) return gain;
+  return `${gain} Start a year later, and you miss ${formatMoney(withInterest - lateStart)}.`;
+}
+
+function describeDoubling(doubling: Doubling, { formatMoney, formatMonth }: Format) {
+  const { startMills, day, interestOnlyMonthCount, hasPayments } = doubling;
+  const period =
+    interestOnlyMonthCount === null
+      ? `would not double it in ${MAX_DOUBLING_YEARS} years`
+      : `would double it in ${formatMonthCount(interestOnlyMonthCount)}`;
+  const opening =
+    hasPayments && day !== null
+      ? `Keep saving, and your ${formatMoney(startMills)} doubles in ${formatMonth(getMonth(day))}.`
+      : `You start with ${formatMoney(startMills)}.`;
+  return `${opening} Interest alone ${period}.`;
+}
+
+export function WhatIfSummary({ baseline, scenario, whatIf }: WhatIfSummaryProps) {
+  const format = useFormat();
+  const doubling = getDoubling(baseline, scenario);
+  return (
+    <LeafCard tinted>
+      <AppText variant="child">{describeOutcome(whatIf, scenario.monthCount, format)}</AppText>
+      {doubling !== null && <AppText variant="child">{describeDoubling(doubling, format)}</AppText>}
+      {whatIf.reachesCeiling && (
+        <AppText variant="child">
+          Your account is full at {format.formatMoney(LIMITS.balanceMills)}, so interest stops
+          there.
+        </AppText>
+      )}
+      <AppText variant="secondary">
+        The sliders are only pretend. Your money does not change.
+      </AppText>
+    </LeafCard>
+  );
+}

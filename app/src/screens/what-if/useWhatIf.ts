@@ -1,0 +1,40 @@
+import type { Mills } from '@bank/domain/money/mills';
+import { DEFAULT_SCENARIO, getScenarioBaseline } from '@bank/domain/simulator/scenario';
+import { projectWhatIf } from '@bank/domain/simulator/whatIf';
+import { useMemo, useState } from 'react';
+import { useBank, useToday } from '../../state/bankHooks';
+
+type GuessStage = 'none' | 'guessing' | 'revealed';
+
+const GUESS_MONTH_COUNTS = [36, 60, 120, 180, 240] as const;
+
+export function useWhatIf(childId: string, startsWithGuess: boolean) {
+  const bank = useBank();
+  const today = useToday();
+  const [scenario, setScenario] = useState(DEFAULT_SCENARIO);
+  const [guessStage, setGuessStage] = useState<GuessStage>(startsWithGuess ? 'guessing' : 'none');
+  const [guessMills, setGuessMills] = useState<Mills | null>(null);
+  const baseline = useMemo(() => getScenarioBaseline(bank, childId, today), [bank, childId, today]);
+  const whatIf = useMemo(() => projectWhatIf(baseline, scenario), [baseline, scenario]);
+
+  /** Changes the horizon, because the answer for the current one is already on screen. */
+  function startGuess() {
+    const longerMonthCount = GUESS_MONTH_COUNTS.find((count) => count > scenario.monthCount);
+    setScenario({ ...scenario, monthCount: longerMonthCount ?? GUESS_MONTH_COUNTS[0] });
+    setGuessMills(null);
+    setGuessStage('guessing');
+  }
+
+  return {
+    baseline,
+    scenario,
+    whatIf,
+    guessStage,
+    guessMills: guessMills ?? whatIf.finalMills.jar,
+    setScenario,
+    setGuessMills,
+    startGuess,
+    revealAnswer: () => setGuessStage('revealed'),
+    closeGuess: () => setGuessStage('none'),
+  };
+}

@@ -1,0 +1,47 @@
+import type { ChartLayout } from '@bank/domain/simulator/chartLayout';
+import { Platform } from 'react-native';
+import { G, Line, Text } from 'react-native-svg';
+import { useAppTheme } from '../theme/theme';
+
+export const AXIS_LABEL_GAP = 6;
+
+const TICK_LENGTH = 4;
+// SVG text uses the system font on phones, but a serif font in browsers.
+const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
+
+interface ChartAxesProps {
+  layout: ChartLayout;
+  fontSize: number;
+  formatMoneyLabel: (mills: number) => string;
+}
+
+export function ChartAxes({ layout, fontSize, formatMoneyLabel }: ChartAxesProps) {
+  const { colors } = useAppTheme();
+  const { left, right, bottom } = layout.plot;
+  const textProps = { fontSize, fontFamily: FONT_FAMILY, fill: colors.onSurfaceVariant };
+  return (
+    <G>
+      {layout.moneyTicks.map(({ mills, y }) => (
+        <G key={mills}>
+          <Line x1={left} x2={right} y1={y} y2={y} stroke={colors.outlineVariant} />
+          <Text {...textProps} x={left - AXIS_LABEL_GAP} y={y + fontSize / 3} textAnchor="end">
+            {formatMoneyLabel(mills)}
+          </Text>
+        </G>
+      ))}
+      {layout.dateTicks.map(({ label, x }) => (
+        <G key={x}>
+          <Line x1={x} x2={x} y1={bottom} y2={bottom + TICK_LENGTH} stroke={colors.outline} />
+          <Text
+            {...textProps}
+            x={x}
+            y={bottom + AXIS_LABEL_GAP + fontSize}
+            textAnchor={right - x < fontSize ? 'end' : 'middle'}
+          >
+            {label}
+          </Text>
+        </G>
+      ))}
+    </G>
+  );
+}
