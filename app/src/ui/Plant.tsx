@@ -4,10 +4,10 @@ import { useAppTheme } from './theme/theme';
 
 const CENTRE_X = 50;
 const SOIL_Y = 86;
-const MIN_STEM_HEIGHT = 14;
+const MIN_STEM_HEIGHT = 24;
 const MAX_STEM_HEIGHT = 62;
 const LEAF_PATH = 'M0 0C1 -11 10 -17 24 -16C23 -4 14 2 0 0Z';
-const LEAF_HEIGHTS = [9, 18, 28, 36];
+const LEAF_HEIGHTS = [13, 22, 31, 39];
 const LEAF_CLEARANCE = 12;
 const PETAL_ANGLES = [0, 60, 120, 180, 240, 300];
 

@@ -1,11 +1,24 @@
 import type { Child } from '@bank/domain/family/child';
+import { mdiFileDocumentOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { ListRow } from '../../ui/ListRow';
+import { SimulatorRows } from '../child-view/SimulatorRows';
 import { PocketMoneyRow } from '../pocket-money/PocketMoneyRow';
 
 export function ChildLinks({ child }: { child: Child }) {
+  const navigation = useNavigation();
+  const childId = child.id;
   return (
     <View>
-      <PocketMoneyRow childId={child.id} />
+      <PocketMoneyRow childId={childId} />
+      <SimulatorRows child={child} />
+      <ListRow
+        icon={mdiFileDocumentOutline}
+        title="Statement"
+        description="A month or a year, to print or share"
+        onPress={() => navigation.navigate('Statement', { childId })}
+      />
     </View>
   );
 }

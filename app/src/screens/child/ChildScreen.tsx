@@ -1,8 +1,9 @@
 import { listChildLedgers } from '@bank/domain/bank/queries';
-import { mdiPencilOutline } from '@mdi/js';
+import { mdiLockOutline, mdiPencilOutline } from '@mdi/js';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/ScreenProps';
 import { useBank } from '../../state/bankHooks';
+import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Columns';
 import { IconButton } from '../../ui/IconButton';
 import { NotFoundScreen } from '../../ui/NotFoundScreen';
@@ -25,6 +26,13 @@ export function ChildScreen({ navigation, route }: ScreenProps<'Child'>) {
     <ChildTheme colour={child.colour}>
       <Screen
         title={child.name}
+        actions={
+          <Button
+            icon={mdiLockOutline}
+            label={`Hand to ${child.name}`}
+            onPress={() => navigation.navigate('HandOver', { childId })}
+          />
+        }
         headerActions={
           <IconButton
             icon={mdiPencilOutline}

@@ -8,6 +8,7 @@ import { NotFoundScreen } from '../../ui/NotFoundScreen';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { BackupButton } from '../export/BackupButton';
 
 /** iOS types a curly apostrophe where other keyboards type a straight one. */
 function normaliseName(name: string): string {
@@ -52,6 +53,10 @@ export function DeleteAllDataScreen() {
           title="This cannot be undone"
           message="Every child, account and entry is removed from the server, and everyone in the family is signed out."
         />
+        <Section title="Keep a copy first">
+          <AppText>A backup can bring the whole bank back later.</AppText>
+          <BackupButton />
+        </Section>
         <Section title="Confirm">
           <AppText>
             Type <AppText variant="label">{bankName}</AppText> to delete it.

@@ -1,4 +1,4 @@
-import { mdiDeleteOutline } from '@mdi/js';
+import { mdiDeleteOutline, mdiTrayArrowDown, mdiTrayArrowUp } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useActor } from '../../state/bankHooks';
 import { Icon } from '../../ui/Icon';
@@ -14,6 +14,18 @@ export function SettingsLinks() {
   return (
     <>
       <Section title="Your data" gap="none">
+        <ListRow
+          icon={mdiTrayArrowDown}
+          title="Import"
+          description="Bring in a spreadsheet that you already keep"
+          onPress={() => navigation.navigate('Import')}
+        />
+        <ListRow
+          icon={mdiTrayArrowUp}
+          title="Export and backup"
+          description="Take your entries, or the whole bank, with you"
+          onPress={() => navigation.navigate('Export')}
+        />
         <SignOutRow />
         {isOwner && (
           <ListRow

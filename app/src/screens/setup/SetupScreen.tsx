@@ -1,10 +1,13 @@
 import { isTimeZone } from '@bank/domain/calendar/timeZone';
 import { DEFAULT_RATES } from '@bank/domain/family/family';
+import { mdiBackupRestore } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useCreateId, useDevice } from '../../state/deviceHooks';
 import { useEdits } from '../../state/useEdits';
 import { AppText } from '../../ui/AppText';
 import { useAppForm } from '../../ui/form/useAppForm';
+import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { BANK_FIELD_NAMES, BankFields } from '../settings/BankFields';
@@ -14,6 +17,7 @@ import { SignOutRow } from '../settings/SignOutRow';
 import { getDefaultCurrency } from './getDefaultCurrency';
 
 export function SetupScreen() {
+  const navigation = useNavigation();
   const device = useDevice();
   const { submitEdit } = useEdits();
   const [familyId] = useState(useCreateId());
@@ -48,6 +52,11 @@ export function SetupScreen() {
           <RateFields form={form} fields={RATE_FIELD_NAMES} />
         </Section>
         <Section title="Already have a bank?" gap="none">
+          <ListRow
+            icon={mdiBackupRestore}
+            title="Restore a backup"
+            onPress={() => navigation.navigate('Restore')}
+          />
           <SignOutRow />
         </Section>
       </Screen>

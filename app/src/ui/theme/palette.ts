@@ -57,7 +57,7 @@ export const darkPalette: Palette = {
   petal: '#F2A585',
 };
 
-const SOFT_TONE_SURFACE_WEIGHT = 0.76;
+const SOFT_TONE_NEUTRAL_WEIGHT = 0.76;
 
 /**
  * Derives a palette from any `#rrggbb` colour. `primaryContainer` is its soft tone, on which every
@@ -65,9 +65,11 @@ const SOFT_TONE_SURFACE_WEIGHT = 0.76;
  */
 export function createChildPalette(colour: string, isDark: boolean): Palette {
   const palette = isDark ? darkPalette : lightPalette;
+  // The palette's own surfaces are green, and would shift the hue.
+  const neutral = isDark ? '#171717' : '#FCFCFC';
   const softTone = mixUntilReadable(
-    mixColours(colour, palette.surface, SOFT_TONE_SURFACE_WEIGHT),
-    palette.surface,
+    mixColours(colour, neutral, SOFT_TONE_NEUTRAL_WEIGHT),
+    neutral,
     [palette.onSurfaceVariant, palette.moneyIn, palette.moneyOut, palette.interest, palette.error],
   );
   const strongTone = mixUntilReadable(colour, isDark ? '#FFFFFF' : '#000000', [
