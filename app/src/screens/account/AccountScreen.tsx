@@ -19,6 +19,7 @@ import { useIsWide } from '../../ui/useIsWide';
 import { AccountActions } from './AccountActions';
 import { AccountScope, type ChildAccount } from './AccountScope';
 import { BalanceCard } from './BalanceCard';
+import { FileLinks } from './FileLinks';
 import { TransactionList } from './TransactionList';
 
 export function AccountScreen(props: ScreenProps<'Account'>) {
@@ -89,6 +90,7 @@ function AccountView({ child, ledger, navigation, route }: ChildAccount & Screen
         {isWide && (
           <ScrollView style={styles.sideColumn} contentContainerStyle={styles.sideContent}>
             {overview}
+            <FileLinks accountId={accountId} />
           </ScrollView>
         )}
         <View style={styles.listColumn}>
@@ -96,6 +98,7 @@ function AccountView({ child, ledger, navigation, route }: ChildAccount & Screen
             items={items}
             accountType={type}
             header={header}
+            footer={isWide ? undefined : <FileLinks accountId={accountId} />}
             emptyState={emptyState}
           />
         </View>

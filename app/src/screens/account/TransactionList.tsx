@@ -1,9 +1,10 @@
 import type { AccountType } from '@bank/domain/ledger/account';
 import { isManualKind, type Transaction } from '@bank/domain/ledger/transaction';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useBank, useWaitingIds } from '../../state/bankHooks';
 import { ScreenList } from '../../ui/ScreenList';
+import { InterestExplanationDialog } from '../story/InterestExplanationDialog';
 import { TransactionRow } from './TransactionRow';
 
 interface TransactionListProps {
@@ -25,12 +26,15 @@ export function TransactionList({
   const navigation = useNavigation();
   const { members } = useBank();
   const waitingIds = useWaitingIds();
+  const [explainedTransaction, setExplainedTransaction] = useState<Transaction | null>(null);
   const showsAuthors = members.listAll().length > 1;
 
   const openTransaction = useCallback(
     (transaction: Transaction) => {
       if (isManualKind(transaction.kind)) {
         navigation.navigate('EditTransaction', { transactionId: transaction.id });
+      } else {
+        setExplainedTransaction(transaction);
       }
     },
     [navigation],
@@ -57,6 +61,10 @@ export function TransactionList({
             onPress={openTransaction}
           />
         )}
+      />
+      <InterestExplanationDialog
+        transaction={explainedTransaction}
+        onDismiss={() => setExplainedTransaction(null)}
       />
     </>
   );

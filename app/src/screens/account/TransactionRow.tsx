@@ -26,8 +26,6 @@ const KIND_STYLES = {
   BONUS: { icon: mdiStarOutline, tone: 'interest' },
 } as const;
 
-const WAITING_LABEL = 'Waiting to be sent';
-
 interface TransactionRowProps {
   transaction: Transaction;
   accountType: AccountType;
@@ -47,7 +45,7 @@ export const TransactionRow = memo(function TransactionRow({
   onPress,
 }: TransactionRowProps) {
   const { colors } = useAppTheme();
-  const { formatDay, formatMoney, formatSignedMoney } = useFormat();
+  const { formatDay, formatMoney } = useFormat();
   const { kind, note, date, counterpartId } = transaction;
   const { icon, tone } = KIND_STYLES[kind];
   const mills = getSignedMills(transaction);
@@ -55,24 +53,12 @@ export const TransactionRow = memo(function TransactionRow({
   const kindName = describeKind(transaction, accountType);
   const showsKindBesideDate = note !== '' && (isTransfer || kind === 'BONUS');
   const author = authorName && `by ${authorName}`;
-  const balance = balanceMills !== undefined && `Balance ${formatMoney(balanceMills)}`;
-
   const details = [formatDay(date), showsKindBesideDate && kindName, author];
-  const spokenParts = [
-    note,
-    kindName,
-    formatSignedMoney(mills),
-    formatDay(date),
-    author,
-    balance,
-    isWaiting && WAITING_LABEL,
-  ];
 
   return (
     <ListRow
       title={note || kindName}
       description={details.filter(Boolean).join(' · ')}
-      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       onPress={onPress && (() => onPress(transaction))}
       leading={
         <View style={[styles.icon, { backgroundColor: colors.surface }]}>
@@ -82,14 +68,16 @@ export const TransactionRow = memo(function TransactionRow({
       trailing={
         <View style={styles.amounts}>
           <AmountText signed mills={mills} tone={tone} />
-          {balance !== false && <AppText variant="secondary">{balance}</AppText>}
+          {balanceMills !== undefined && (
+            <AppText variant="secondary">Balance {formatMoney(balanceMills)}</AppText>
+          )}
         </View>
       }
     >
       {isWaiting && (
         <View style={styles.waiting}>
           <Icon path={mdiClockOutline} size={16} color={colors.onSurfaceVariant} />
-          <AppText variant="secondary">{WAITING_LABEL}</AppText>
+          <AppText variant="secondary">Waiting to be sent</AppText>
         </View>
       )}
     </ListRow>

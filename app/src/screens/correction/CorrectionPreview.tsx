@@ -43,12 +43,12 @@ function AccountHeader({ account, balanceBeforeMills, runChanges }: AccountCorre
   return (
     <View style={styles.accountHeader}>
       <ChangeRow
-        label={ACCOUNT_NAMES[account.type]}
+        label={`${ACCOUNT_NAMES[account.type]} balance`}
         beforeMills={balanceBeforeMills}
         afterMills={getBalanceMills(account)}
       />
       <AppText variant="secondaryLabel" tone="muted">
-        {runChanges.length > 0 ? 'Its interest, before and after' : 'Its interest stays the same.'}
+        {runChanges.length > 0 ? 'Interest, before and after' : 'Interest stays the same.'}
       </AppText>
     </View>
   );

@@ -9,9 +9,8 @@ import { useState } from 'react';
 import type { ScreenProps } from '../../navigation/ScreenProps';
 import { useBank } from '../../state/bankHooks';
 import { getDayError, getSchemaError } from '../../ui/form/validators';
-import { NotFoundScreen } from '../../ui/NotFoundScreen';
 import { Screen } from '../../ui/Screen';
-import { ChildTheme } from '../../ui/theme/ChildTheme';
+import { ChildScope } from '../child-view/ChildScope';
 import { PaydayPreview } from './PaydayPreview';
 import { PaymentSplit } from './PaymentSplit';
 import { ScheduleStatusCard } from './ScheduleStatusCard';
@@ -34,18 +33,14 @@ function validateSavingsPercent({ value }: { value: string }) {
 export function PocketMoneyScreen({ route }: ScreenProps<'PocketMoney'>) {
   const { childId, scheduleId } = route.params;
   const bank = useBank();
-  const child = bank.children.getLive(childId);
   const [original] = useState(() => {
     const schedules = listSchedules(bank, childId);
     return schedules.find(({ id }) => id === scheduleId) ?? schedules[0];
   });
-  if (!child) {
-    return <NotFoundScreen message="This child is no longer in your bank." />;
-  }
   return (
-    <ChildTheme colour={child.colour}>
-      <ScheduleForm child={child} original={original} />
-    </ChildTheme>
+    <ChildScope childId={childId}>
+      {(child) => <ScheduleForm child={child} original={original} />}
+    </ChildScope>
   );
 }
 

@@ -12,15 +12,16 @@ import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/ConfirmProvider';
 import { EmptyState } from '../../ui/EmptyState';
 import { useFormat } from '../../ui/FormatContext';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ScreenList } from '../../ui/ScreenList';
 import { useSnackbar } from '../../ui/SnackbarProvider';
 import { AccountScope, formatAccountName, type ChildAccount } from '../account/AccountScope';
 import { INTEREST_OFFLINE_MESSAGE } from '../interest/offlineMessage';
-import { AppText } from '../../ui/AppText';
 import { SummaryRow } from './SummaryRow';
 
 const VISIBLE_MONTH_COUNT = 5;
+const OUT_OF_DATE_MESSAGE = 'The balance has changed since this interest was paid.';
 
 export function SummariesScreen({ route }: ScreenProps<'Summaries'>) {
   return (
@@ -82,20 +83,18 @@ function SummariesView({ child, ledger }: ChildAccount) {
     return (
       <SummaryRow summary={summary} headerAction={reopenButton}>
         {outOfDate && (
-          <>
+          <Notice
+            tone="warning"
+            message={isOnline ? OUT_OF_DATE_MESSAGE : INTEREST_OFFLINE_MESSAGE}
+          >
             <Button
-              variant="tonal"
+              variant="surface"
               label="Recalculate"
               disabled={!isOnline}
               loading={recalculation.isPending}
               onPress={() => recalculateFrom(month)}
             />
-            <AppText variant="secondary">
-              {isOnline
-                ? 'Redoes this month and later ones, at the rates they had.'
-                : INTEREST_OFFLINE_MESSAGE}
-            </AppText>
-          </>
+          </Notice>
         )}
       </SummaryRow>
     );

@@ -1,8 +1,10 @@
 import { getChildLedger } from '@bank/domain/bank/queries';
 import { noteSchema } from '@bank/domain/bank/text';
+import { formatMonth } from '@bank/domain/calendar/formatDate';
 import { REFUSAL_MESSAGES } from '@bank/domain/changes/refusal';
 import { ACCOUNT_NAMES, getBalanceMills, type AccountType } from '@bank/domain/ledger/account';
 import { findEntry } from '@bank/domain/ledger/entry';
+import type { EntryLock } from '@bank/domain/ledger/getEntryLock';
 import { KIND_NAMES, manualKindSchema, type ManualKind } from '@bank/domain/ledger/transaction';
 import { mdiLockOutline, mdiTrashCanOutline } from '@mdi/js';
 import { useStore } from '@tanstack/react-form';
@@ -16,6 +18,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { formatAccountName, type ChildAccount } from '../account/AccountScope';
 import { CorrectionDialog } from '../correction/CorrectionDialog';
+import { WithdrawalImpact } from '../goals/WithdrawalImpact';
 import type { EntrySource } from './EntrySource';
 import { RecentNotes } from './RecentNotes';
 import { useTransactionForm } from './useTransactionForm';
@@ -29,15 +32,21 @@ const TRANSFER_KINDS: Record<AccountType, Record<AccountType, ManualKind>> = {
   SAVINGS: { EVERYDAY: 'LODGEMENT', SAVINGS: 'WITHDRAWAL' },
 };
 
+function describeLock({ month, isCorrectable }: EntryLock): string {
+  return isCorrectable
+    ? `Interest for ${formatMonth(month)} has been paid. A correction works it out again.`
+    : `${formatMonth(month)} was imported with its interest paid, so it stays as it is.`;
+}
+
 export function TransactionForm({ child, ledger, source }: ChildAccount & { source: EntrySource }) {
   const bank = useBank();
   const today = useToday();
-  const { formatMoney, formatMonth } = useFormat();
+  const { formatMoney } = useFormat();
   const { form, amountInput, errorMessage, lock, correction, deleteEntry } = useTransactionForm(
     { child, ledger },
     source,
   );
-  const { kind } = useStore(form.store, (state) => state.values);
+  const { kind, amount, date } = useStore(form.store, (state) => state.values);
 
   const { initial, original } = source;
   const isTransfer = initial.counterpartId !== null;
@@ -48,20 +57,13 @@ export function TransactionForm({ child, ledger, source }: ChildAccount & { sour
   ];
   const transferSourceType = kind === transferKinds.EVERYDAY ? 'EVERYDAY' : 'SAVINGS';
   const { account } = isTransfer ? getChildLedger(bank, child.id, transferSourceType) : ledger;
+  const takesMoneyOut = isTransfer || kind === 'WITHDRAWAL';
+  const showsImpact = !original && !lock && takesMoneyOut;
   const newEntryTitle = isTransfer ? 'Move money' : NEW_ENTRY_TITLES[kind];
 
   const closedMonthActions = lock && (
     <>
-      <Notice
-        tone="warning"
-        icon={mdiLockOutline}
-        title={REFUSAL_MESSAGES.MONTH_CLOSED}
-        message={
-          lock.isCorrectable
-            ? `A correction redoes interest from ${formatMonth(lock.month)} on.`
-            : `${formatMonth(lock.month)} was imported with its interest paid.`
-        }
-      />
+      <Notice tone="warning" icon={mdiLockOutline} title={REFUSAL_MESSAGES.MONTH_CLOSED} />
       <ButtonRow>
         <Button disabled label="Save" onPress={form.handleSubmit} />
         {lock.isCorrectable && <form.SubmitButton label="Preview correction" />}
@@ -106,6 +108,14 @@ export function TransactionForm({ child, ledger, source }: ChildAccount & { sour
             />
           )}
         </form.AppField>
+        {showsImpact && (
+          <WithdrawalImpact
+            accountId={account.id}
+            mills={amountInput.parse(amount)}
+            date={date}
+            isTransfer={isTransfer}
+          />
+        )}
         <form.AppField
           name="note"
           validators={{ onSubmit: ({ value }) => getSchemaError(noteSchema, value.trim()) }}
@@ -123,7 +133,13 @@ export function TransactionForm({ child, ledger, source }: ChildAccount & { sour
           )}
         </form.AppField>
         <form.AppField name="date" validators={{ onSubmit: ({ value }) => getDayError(value) }}>
-          {(field) => <field.DateField label="Date" max={today} />}
+          {(field) => (
+            <field.DateField
+              label="Date"
+              max={today}
+              hint={lock ? describeLock(lock) : undefined}
+            />
+          )}
         </form.AppField>
       </Screen>
       {correction && <CorrectionDialog {...correction} />}

@@ -2,6 +2,7 @@ import { getMonth } from '@bank/domain/calendar/month';
 import { describeKind } from '@bank/domain/ledger/describeKind';
 import type { Entry } from '@bank/domain/ledger/entry';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import type { RouteName, ScreenProps } from '../../navigation/ScreenProps';
 import { useFormat } from '../../ui/FormatContext';
 import { useSnackbar } from '../../ui/SnackbarProvider';
@@ -15,6 +16,9 @@ export function useCloseForm({ child, ledger }: ChildAccount) {
   const navigation = useNavigation<ScreenProps<RouteName>['navigation']>();
   const showSnackbar = useSnackbar();
   const { formatMoney } = useFormat();
+
+  // The previous entry's snackbar would read as a result of this form.
+  useEffect(() => showSnackbar(null), [showSnackbar]);
 
   return function closeForm(savedEntry?: Entry): void {
     // The second press of a double tap can arrive during the closing animation.
