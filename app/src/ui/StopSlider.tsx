@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
+import { findNearestIndex } from './findNearestIndex';
 import { getAdjustableProps } from './getAdjustableProps';
 import { useAppTheme } from './theme/theme';
 import { layout, spacing } from './theme/tokens';
@@ -17,7 +18,7 @@ interface StopSliderProps {
 export function StopSlider({ label, stops, value, valueText, onChange }: StopSliderProps) {
   const { colors } = useAppTheme();
   const maxIndex = stops.length - 1;
-  const index = Math.min(maxIndex, stops.filter((stop) => stop < value).length);
+  const index = findNearestIndex(stops, value);
 
   function selectStop(nextIndex: number) {
     const stop = stops[Math.round(nextIndex)];
@@ -25,7 +26,10 @@ export function StopSlider({ label, stops, value, valueText, onChange }: StopSli
   }
 
   return (
-    <View {...getAdjustableProps({ label, valueText, index, maxIndex, onChange: selectStop })}>
+    <View
+      {...getAdjustableProps({ label, valueText, index, maxIndex, onChange: selectStop })}
+      style={styles.container}
+    >
       <View aria-hidden style={styles.labels}>
         <AppText>{label}</AppText>
         <AppText variant="bodyAmount" tone="primary">
@@ -50,6 +54,7 @@ export function StopSlider({ label, stops, value, valueText, onChange }: StopSli
 }
 
 const styles = StyleSheet.create({
+  container: { outlineOffset: spacing.xs },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -31,6 +31,8 @@ export interface ChartLayout {
   moneyTicks: { mills: Mills; y: number }[];
   dateTicks: { label: string; x: number }[];
   getY(mills: Mills): number;
+  /** The inverse of `getY`, limited to the axis and not rounded. */
+  getMills(y: number): number;
   getLinePath(values: readonly Mills[]): string;
   /** `lower` defaults to zero. */
   getAreaPath(upper: readonly Mills[], lower?: readonly Mills[]): string;
@@ -69,6 +71,7 @@ export function createChartLayout(options: ChartOptions): ChartLayout {
       x: getX(day),
     })),
     getY,
+    getMills: (y) => getY.copy().clamp(true).invert(y),
     getLinePath(values) {
       const generatePath = line<Mills>()
         .x((_, index) => xPositions[index] ?? 0)

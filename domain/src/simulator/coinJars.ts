@@ -14,15 +14,17 @@ export interface CoinJar {
   coinCount: number;
   /** How many of `coinCount` came from interest. */
   interestCoinCount: number;
+  /** Whether the balance exceeds the value of its whole coins. */
+  hasRemainder: boolean;
 }
 
 function fillJar(layers: Layers, coinMills: Mills): CoinJar {
   const balanceMills = sumLayers(layers);
-  const minimumCount = balanceMills > 0 ? 1 : 0;
   return {
     balanceMills,
-    coinCount: Math.max(minimumCount, Math.floor(balanceMills / coinMills)),
+    coinCount: Math.floor(balanceMills / coinMills),
     interestCoinCount: Math.floor((balanceMills - layers.putInMills) / coinMills),
+    hasRemainder: balanceMills % coinMills > 0,
   };
 }
 

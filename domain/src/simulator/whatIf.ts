@@ -23,6 +23,8 @@ export interface WhatIf {
   /** The balance on each of `days`. */
   curves: Comparison<Mills[]>;
   finalMills: Comparison<Mills>;
+  /** Whether the cap limits the last month's interest, which makes the curve straight. */
+  reachesCap: boolean;
   reachesCeiling: boolean;
 }
 
@@ -42,13 +44,15 @@ function delayPlan(plan: Plan): Plan {
   return { ...plan, months };
 }
 
-function listBalances(plan: Plan): Mills[] {
-  return [plan.balanceMills, ...projectPlan(plan).map(({ closingMills }) => closingMills)];
+function listBalances(plan: Plan, projection = projectPlan(plan)): Mills[] {
+  return [plan.balanceMills, ...projection.map(({ closingMills }) => closingMills)];
 }
 
 export function projectWhatIf(baseline: ScenarioBaseline, scenario: Scenario): WhatIf {
   const plan = planScenario(baseline, scenario);
-  const withInterest = listBalances(plan);
+  const projection = projectPlan(plan);
+  const lastMonth = projection[projection.length - 1];
+  const withInterest = listBalances(plan, projection);
   const jar = listBalances(removeInterest(plan));
   const lateStart = listBalances(delayPlan(plan));
   const lastIndex = plan.months.length;
@@ -61,6 +65,7 @@ export function projectWhatIf(baseline: ScenarioBaseline, scenario: Scenario): W
     days: [baseline.today, ...plan.months.map(({ month }) => getLastDay(month))],
     curves: { withInterest, jar, lateStart },
     finalMills,
+    reachesCap: lastMonth !== undefined && lastMonth.baseMills === lastMonth.terms?.capMills,
     reachesCeiling: finalMills.withInterest >= LIMITS.balanceMills,
   };
 }

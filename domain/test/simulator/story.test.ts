@@ -128,9 +128,12 @@ describe('getCoinJars', () => {
     });
   });
 
-  test('a jar with any money in it is not empty', () => {
+  test('less than one coin is a remainder', () => {
     const family = createGrownSavings();
     family.lodge(family.ava.everyday, 1);
-    expect(getCoinJars(family.bank, family.ava.id).jars.EVERYDAY.coinCount).toBe(1);
+    expect(getCoinJars(family.bank, family.ava.id).jars.EVERYDAY).toMatchObject({
+      coinCount: 0,
+      hasRemainder: true,
+    });
   });
 });

@@ -66,8 +66,10 @@ describe('projectWhatIf', () => {
     [false, 60_550],
   ])('with keepsCap=%s, the first month closes at %d mills', (keepsCap, expectedMills) => {
     const family = createSaver({ teachingRate: 10, teachingCapMinor: 100 });
-    const { finalMills } = projectScenario(family, { keepsCap, monthCount: 1 });
-    expect(finalMills.withInterest).toBe(expectedMills);
+    expect(projectScenario(family, { keepsCap, monthCount: 1 })).toMatchObject({
+      finalMills: { withInterest: expectedMills },
+      reachesCap: keepsCap,
+    });
   });
 
   test('interest stops exactly at the balance ceiling', () => {

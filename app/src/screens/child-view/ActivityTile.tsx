@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { LeafCard } from '../../ui/LeafCard';
 import { useAppTheme } from '../../ui/theme/theme';
 import { spacing } from '../../ui/theme/tokens';
+
+const MIN_WIDTH = 88;
 
 interface ActivityTileProps {
   icon: string;
@@ -13,10 +15,11 @@ interface ActivityTileProps {
 
 export function ActivityTile({ icon, label, onPress }: ActivityTileProps) {
   const { colors } = useAppTheme();
+  const minWidth = MIN_WIDTH * useWindowDimensions().fontScale;
   return (
-    <LeafCard onPress={onPress} style={[styles.tile, { backgroundColor: colors.primary }]}>
-      <Icon path={icon} size={32} color={colors.onPrimary} />
-      <AppText variant="label" style={[styles.label, { color: colors.onPrimary }]}>
+    <LeafCard tinted onPress={onPress} style={[styles.tile, { minWidth }]}>
+      <Icon path={icon} size={32} color={colors.primary} />
+      <AppText variant="label" style={styles.label}>
         {label}
       </AppText>
     </LeafCard>
@@ -26,8 +29,7 @@ export function ActivityTile({ icon, label, onPress }: ActivityTileProps) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
-    maxWidth: '100%',
+    flexBasis: '28%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,

@@ -1,5 +1,5 @@
 import type { Child } from '@bank/domain/family/child';
-import { mdiAlphabeticalVariant, mdiCircleMultipleOutline, mdiLockOutline } from '@mdi/js';
+import { mdiAlphabeticalVariant, mdiLockOutline, mdiPiggyBankOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useBank, useFamily } from '../../state/bankHooks';
 import { useChildLock, useViewedChildId } from '../../state/childLockHooks';
@@ -51,7 +51,7 @@ function ChildHome({ child }: { child: Child }) {
       headerActions={
         <>
           <IconButton
-            icon={isSimpleMode ? mdiAlphabeticalVariant : mdiCircleMultipleOutline}
+            icon={isSimpleMode ? mdiAlphabeticalVariant : mdiPiggyBankOutline}
             label={isSimpleMode ? 'Show words and charts' : 'Show jars of coins'}
             onPress={toggleMode}
           />

@@ -8,6 +8,7 @@ const WIDTH = 140;
 const HEIGHT = 186;
 const JAR_PATH = 'M34 20V26Q6 34 6 58V160Q6 182 28 182H112Q134 182 134 160V58Q134 34 106 26V20Z';
 const COIN_RADIUS = 11;
+const REMAINDER_RADIUS = 6;
 const COIN_SPACING = 23;
 const ROW_HEIGHT = 20;
 const BOTTOM_ROW_Y = 166;
@@ -50,9 +51,11 @@ export function CoinPicture({ isInterest, size }: { isInterest: boolean; size: n
   );
 }
 
-/** The coins that came from interest lie on top. */
-export function CoinJarPicture({ jar: { coinCount, interestCoinCount } }: { jar: CoinJar }) {
+/** The coins that came from interest lie on top. A small coin stands for the remainder. */
+export function CoinJarPicture({ jar }: { jar: CoinJar }) {
   const { colors } = useAppTheme();
+  const { coinCount, interestCoinCount, hasRemainder } = jar;
+  const remainderPosition = hasRemainder ? COIN_POSITIONS[coinCount] : undefined;
   return (
     <View aria-hidden style={styles.jar}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
@@ -61,6 +64,14 @@ export function CoinJarPicture({ jar: { coinCount, interestCoinCount } }: { jar:
         {COIN_POSITIONS.slice(0, coinCount).map((position, index) => (
           <Coin key={index} {...position} isInterest={index >= coinCount - interestCoinCount} />
         ))}
+        {remainderPosition && (
+          <Circle
+            cx={remainderPosition.x}
+            cy={remainderPosition.y + COIN_RADIUS - REMAINDER_RADIUS}
+            r={REMAINDER_RADIUS}
+            fill={colors.primary}
+          />
+        )}
       </Svg>
     </View>
   );

@@ -14,6 +14,8 @@ interface BonusDescription {
 export function describeBonus(forecast: MonthForecast, format: Format): BonusDescription | null {
   const { ledger, month, terms, bonusStatus, qualifyingPayday, possibleBonusMills } = forecast;
   if (terms.bonusRate === 0) return null;
+  // A transfer out of Everyday keeps its bonus, so there only spending counts.
+  const condition = ledger.account.type === 'EVERYDAY' ? 'spend nothing' : 'take nothing out';
   switch (bonusStatus) {
     case 'EARNED': {
       const reason = qualifyingPayday
@@ -22,7 +24,7 @@ export function describeBonus(forecast: MonthForecast, format: Format): BonusDes
       return {
         tone: 'success',
         title: 'Bonus on track',
-        message: `${reason} Take nothing out, and it is yours.`,
+        message: `${reason} If you ${condition}, the bonus is yours.`,
       };
     }
     case 'NO_LODGEMENT': {
@@ -31,7 +33,7 @@ export function describeBonus(forecast: MonthForecast, format: Format): BonusDes
       return {
         tone: 'warning',
         title: 'You can still earn the bonus',
-        message: `Put some money in and take nothing out, and you get ${reward}.`,
+        message: `Put some money in and ${condition}, and you get ${reward}.`,
       };
     }
     case 'WITHDRAWAL':

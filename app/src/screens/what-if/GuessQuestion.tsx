@@ -5,6 +5,7 @@ import type { WhatIf } from '@bank/domain/simulator/whatIf';
 import { AppText } from '../../ui/AppText';
 import { GuessChart } from '../../ui/charts/GuessChart';
 import { Columns } from '../../ui/Columns';
+import { findNearestIndex } from '../../ui/findNearestIndex';
 import { useFormat } from '../../ui/FormatContext';
 import { formatMonthCount } from '../../ui/formatDuration';
 import { LeafCard } from '../../ui/LeafCard';
@@ -31,6 +32,12 @@ export function GuessQuestion({
   const weeklyAmount = formatMoney(scenario.weeklyMills ?? baseline.averageWeeklyMills);
   const capMills = scenario.keepsCap ? baseline.capMills : null;
   const capText = capMills === null ? '' : `, up to ${formatMoney(capMills)} each month`;
+  const stops = listGuessStops(whatIf);
+
+  function snapGuess(mills: number) {
+    onChange(stops[findNearestIndex(stops, mills)] ?? guessMills);
+  }
+
   return (
     <Columns>
       <LeafCard tinted>
@@ -44,10 +51,10 @@ export function GuessQuestion({
         </AppText>
       </LeafCard>
       <LeafCard>
-        <GuessChart whatIf={whatIf} guessMills={guessMills} />
+        <GuessChart whatIf={whatIf} guessMills={guessMills} onTouchAmount={snapGuess} />
         <StopSlider
           label="Slide to guess"
-          stops={listGuessStops(whatIf)}
+          stops={stops}
           value={guessMills}
           valueText={formatMoney(guessMills)}
           onChange={onChange}

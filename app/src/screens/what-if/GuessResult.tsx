@@ -1,4 +1,5 @@
 import type { Mills } from '@bank/domain/money/mills';
+import type { WhatIf } from '@bank/domain/simulator/whatIf';
 import { mdiTuneVariant } from '@mdi/js';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -10,19 +11,21 @@ const CLOSE_GUESS_TOLERANCE = 0.05;
 
 interface GuessResultProps {
   guessMills: Mills;
-  answerMills: Mills;
+  whatIf: WhatIf;
   onClose: () => void;
 }
 
-function getFeedback(guessMills: Mills, answerMills: Mills) {
+function getFeedback(guessMills: Mills, { finalMills, reachesCap }: WhatIf) {
+  const answerMills = finalMills.withInterest;
   if (Math.abs(guessMills - answerMills) <= answerMills * CLOSE_GUESS_TOLERANCE) {
     return { title: 'Great guess!', explanation: 'You know how money grows.' };
   }
   if (guessMills < answerMills) {
     return {
       title: 'Even more than you guessed!',
-      explanation:
-        'Most people expect a straight line. But interest earns its own interest, so the line bends upwards.',
+      explanation: reachesCap
+        ? 'Interest comes every single month, and it all adds up.'
+        : 'Most people expect a straight line. But interest earns its own interest, so the line bends upwards.',
     };
   }
   return {
@@ -31,9 +34,10 @@ function getFeedback(guessMills: Mills, answerMills: Mills) {
   };
 }
 
-export function GuessResult({ guessMills, answerMills, onClose }: GuessResultProps) {
+export function GuessResult({ guessMills, whatIf, onClose }: GuessResultProps) {
+  const answerMills = whatIf.finalMills.withInterest;
   const { formatMoney } = useFormat();
-  const { title, explanation } = getFeedback(guessMills, answerMills);
+  const { title, explanation } = getFeedback(guessMills, whatIf);
   const comparison = `You guessed ${formatMoney(guessMills)}. It grows to ${formatMoney(answerMills)}.`;
   useAnnouncement(comparison);
   return (

@@ -64,11 +64,7 @@ function WhatIfView({ child, startsWithGuess }: { child: Child; startsWithGuess:
           <WhatIfChart whatIf={whatIf} guessMills={isRevealed ? guessMills : undefined} />
         </LeafCard>
         {isRevealed ? (
-          <GuessResult
-            guessMills={guessMills}
-            answerMills={whatIf.finalMills.withInterest}
-            onClose={actions.closeGuess}
-          />
+          <GuessResult guessMills={guessMills} whatIf={whatIf} onClose={actions.closeGuess} />
         ) : (
           <>
             <ScenarioSliders

@@ -50,6 +50,11 @@ export function WhatIfSummary({ baseline, scenario, whatIf }: WhatIfSummaryProps
     <LeafCard tinted>
       <AppText variant="child">{describeOutcome(whatIf, scenario.monthCount, format)}</AppText>
       {doubling !== null && <AppText variant="child">{describeDoubling(doubling, format)}</AppText>}
+      {whatIf.reachesCap && (
+        <AppText variant="child">
+          Once interest reaches its monthly limit, the line stops bending upwards.
+        </AppText>
+      )}
       {whatIf.reachesCeiling && (
         <AppText variant="child">
           Your account is full at {format.formatMoney(LIMITS.balanceMills)}, so interest stops

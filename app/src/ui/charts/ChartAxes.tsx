@@ -7,7 +7,9 @@ export const AXIS_LABEL_GAP = 6;
 
 const TICK_LENGTH = 4;
 // SVG text uses the system font on phones, but a serif font in browsers.
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT_FAMILY = Platform.select({
+  web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif',
+});
 
 interface ChartAxesProps {
   layout: ChartLayout;

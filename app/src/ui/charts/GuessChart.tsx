@@ -11,8 +11,14 @@ import { SeriesLine } from './SeriesLine';
 import { useSelectedIndex } from './useSelectedIndex';
 import { useWhatIfSeries } from './useWhatIfSeries';
 
+interface GuessChartProps {
+  whatIf: WhatIf;
+  guessMills: Mills;
+  onTouchAmount: (mills: number) => void;
+}
+
 /** Shows only the jar and the guess. Neither its axis nor its text depends on the answer. */
-export function GuessChart({ whatIf, guessMills }: { whatIf: WhatIf; guessMills: Mills }) {
+export function GuessChart({ whatIf, guessMills, onTouchAmount }: GuessChartProps) {
   const { colors } = useAppTheme();
   const { days, finalMills } = whatIf;
   const { jar } = useWhatIfSeries(whatIf);
@@ -29,6 +35,7 @@ export function GuessChart({ whatIf, guessMills }: { whatIf: WhatIf; guessMills:
         maxMills={Math.max(2 * finalMills.jar, guessMills)}
         selectedIndex={index}
         onSelect={setIndex}
+        onTouchAmount={onTouchAmount}
       >
         {(layout) => (
           <>

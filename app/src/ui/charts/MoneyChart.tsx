@@ -8,6 +8,7 @@ import {
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { findNearestIndex } from '../findNearestIndex';
 import { type Format, useFormat } from '../FormatContext';
 import { getAdjustableProps } from '../getAdjustableProps';
 import { useIsWide } from '../useIsWide';
@@ -29,13 +30,10 @@ interface MoneyChartProps extends ChartData {
   maxMills: Mills;
   selectedIndex: number;
   onSelect: (index: number) => void;
+  /** Makes a touch report the amount at its height instead of selecting a day. */
+  onTouchAmount?: (mills: number) => void;
   /** Draws the series as SVG elements. */
   children: (layout: ChartLayout) => ReactNode;
-}
-
-function findNearestIndex(positions: readonly number[], x: number): number {
-  const distances = positions.map((position) => Math.abs(position - x));
-  return distances.lastIndexOf(Math.min(...distances));
 }
 
 function describePoint({ days, series }: ChartData, index: number, format: Format): string {
@@ -47,7 +45,7 @@ function describePoint({ days, series }: ChartData, index: number, format: Forma
 
 /** Axes, and the selection of one day by touch, keyboard or screen reader. */
 export function MoneyChart(props: MoneyChartProps) {
-  const { label, days, maxMills, selectedIndex, onSelect, children } = props;
+  const { label, days, maxMills, selectedIndex, onSelect, onTouchAmount, children } = props;
   const format = useFormat();
   const formatMoneyLabel = useMemo(() => createAxisMoneyFormatter(format), [format]);
   const fontSize = AXIS_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
@@ -66,7 +64,10 @@ export function MoneyChart(props: MoneyChartProps) {
       bottom: height - fontSize - 2 * AXIS_LABEL_GAP,
     },
   });
-  const touchHandlers = useChartTouch((x) => onSelect(findNearestIndex(layout.xPositions, x)));
+  const touchHandlers = useChartTouch((x, y) => {
+    if (onTouchAmount) onTouchAmount(layout.getMills(y));
+    else onSelect(findNearestIndex(layout.xPositions, x));
+  });
   const adjustableProps = getAdjustableProps({
     label,
     valueText: describePoint(props, selectedIndex, format),

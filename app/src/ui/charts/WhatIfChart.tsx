@@ -2,6 +2,7 @@ import { getMonth } from '@bank/domain/calendar/month';
 import type { Mills } from '@bank/domain/money/mills';
 import type { WhatIf } from '@bank/domain/simulator/whatIf';
 import { Path } from 'react-native-svg';
+import { AppText } from '../AppText';
 import { useFormat } from '../FormatContext';
 import { useAppTheme } from '../theme/theme';
 import { ChartCursor } from './ChartCursor';
@@ -17,16 +18,20 @@ const INTEREST_AREA_OPACITY = 0.45;
 
 export function WhatIfChart({ whatIf, guessMills }: { whatIf: WhatIf; guessMills?: Mills }) {
   const { colors } = useAppTheme();
-  const { formatMonth } = useFormat();
+  const { formatMoney, formatMonth } = useFormat();
   const { days, curves } = whatIf;
   const series = Object.values(useWhatIfSeries(whatIf));
   const [index, setIndex] = useSelectedIndex(days);
   const balanceMills = curves.withInterest[index] ?? 0;
+  const gainMills = balanceMills - (curves.jar[index] ?? 0);
   const caption = index === 0 ? 'Today' : `End of ${formatMonth(getMonth(days[index] ?? ''))}`;
 
   return (
     <>
       <ChartHeadline caption={caption} mills={balanceMills} data={{ days, series }} />
+      <AppText variant="label" tone="interest">
+        {gainMills > 0 ? `${formatMoney(gainMills)} more` : 'No more'} than in a jar
+      </AppText>
       <MoneyChart
         label="Chart of my Savings in the future"
         days={days}

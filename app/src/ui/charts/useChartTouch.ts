@@ -4,36 +4,44 @@ import type { GestureResponderEvent, GestureResponderHandlers } from 'react-nati
 const TAP_SLOP = 8;
 
 /**
- * Reports the x coordinate of a tap or a horizontal drag. It ignores a vertical drag, and lets the
+ * Reports the position of a tap or a horizontal drag. It ignores a vertical drag, and lets the
  * enclosing `ScrollView` take it over.
  */
-export function useChartTouch(onTouch: (x: number) => void): GestureResponderHandlers {
-  const gestureRef = useRef({ locationX: 0, pageX: 0, pageY: 0, isHorizontal: false });
+export function useChartTouch(onTouch: (x: number, y: number) => void): GestureResponderHandlers {
+  const gestureRef = useRef({
+    locationX: 0,
+    locationY: 0,
+    pageX: 0,
+    pageY: 0,
+    isHorizontal: false,
+  });
 
   function measureDrag({ nativeEvent }: GestureResponderEvent) {
-    const { locationX, pageX, pageY } = gestureRef.current;
+    const { locationX, locationY, pageX, pageY } = gestureRef.current;
     const deltaX = nativeEvent.pageX - pageX;
+    const deltaY = nativeEvent.pageY - pageY;
     return {
       x: locationX + deltaX,
+      y: locationY + deltaY,
       horizontalDistance: Math.abs(deltaX),
-      verticalDistance: Math.abs(nativeEvent.pageY - pageY),
+      verticalDistance: Math.abs(deltaY),
     };
   }
 
   return {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => !gestureRef.current.isHorizontal,
-    onResponderGrant({ nativeEvent: { locationX, pageX, pageY } }) {
-      gestureRef.current = { locationX, pageX, pageY, isHorizontal: false };
+    onResponderGrant({ nativeEvent: { locationX, locationY, pageX, pageY } }) {
+      gestureRef.current = { locationX, locationY, pageX, pageY, isHorizontal: false };
     },
     onResponderMove(event) {
-      const { x, horizontalDistance, verticalDistance } = measureDrag(event);
+      const { x, y, horizontalDistance, verticalDistance } = measureDrag(event);
       gestureRef.current.isHorizontal ||= horizontalDistance > Math.max(TAP_SLOP, verticalDistance);
-      if (gestureRef.current.isHorizontal) onTouch(x);
+      if (gestureRef.current.isHorizontal) onTouch(x, y);
     },
     onResponderRelease(event) {
-      const { x, verticalDistance } = measureDrag(event);
-      if (verticalDistance <= TAP_SLOP) onTouch(x);
+      const { x, y, verticalDistance } = measureDrag(event);
+      if (verticalDistance <= TAP_SLOP) onTouch(x, y);
     },
   };
 }
