@@ -12,6 +12,7 @@ import { useViewedChildId } from '../state/childLockHooks';
 import { useDevice } from '../state/deviceHooks';
 import { useSession } from '../state/sessionHooks';
 import { FormatProvider } from '../ui/FormatContext';
+import { KeyboardAvoidingRoot } from '../ui/KeyboardAvoidingRoot';
 import { AppThemeProvider } from '../ui/theme/AppThemeProvider';
 import { AudienceNavigator } from './AudienceNavigator';
 import { usePreloadedScreens } from './usePreloadedScreens';
@@ -24,9 +25,11 @@ interface AppRootProps {
 export function AppRoot({ reloadApp }: AppRootProps) {
   return (
     <AppThemeProvider>
-      <ErrorBoundary fallback={AppErrorScreen}>
-        <SessionSwitch reloadApp={reloadApp} />
-      </ErrorBoundary>
+      <KeyboardAvoidingRoot>
+        <ErrorBoundary fallback={AppErrorScreen}>
+          <SessionSwitch reloadApp={reloadApp} />
+        </ErrorBoundary>
+      </KeyboardAvoidingRoot>
     </AppThemeProvider>
   );
 }

@@ -23,6 +23,7 @@ export interface ButtonProps {
 }
 
 const TRANSPARENT = 'transparent';
+const RIPPLE_ALPHA_HEX = '33';
 
 function getButtonColours({ colors }: AppTheme, variant: ButtonVariant, disabled: boolean) {
   if (disabled) {
@@ -60,6 +61,7 @@ export function Button({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
+      rippleColor={content + RIPPLE_ALPHA_HEX}
       style={[styles.button, { backgroundColor: fill, borderColor: border }]}
     >
       <View style={[styles.content, compact && styles.compactContent]}>

@@ -1,6 +1,6 @@
 import { mdiCheck, mdiMenuDown } from '@mdi/js';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -27,6 +27,11 @@ export function Picker<Value extends string>({
   const valueLabel = options.find((option) => option.value === value)?.label ?? (value || 'Choose');
   const borderColor = error === undefined ? colors.outline : colors.error;
 
+  function openDialog() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <TouchableRipple
@@ -34,7 +39,7 @@ export function Picker<Value extends string>({
         role="button"
         aria-label={`${label}: ${valueLabel}`}
         disabled={disabled}
-        onPress={() => setIsOpen(true)}
+        onPress={openDialog}
         style={[styles.box, { borderColor, backgroundColor: colors.surface }]}
       >
         <>

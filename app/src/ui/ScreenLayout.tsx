@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from './Notice';
 import { ScreenHeader } from './ScreenHeader';
@@ -52,41 +52,35 @@ export function ScreenLayout({
   };
 
   return (
-    // Edge-to-edge Android does not resize the window for the keyboard, so it needs `padding` as
-    // iOS does. The negative offset removes the bottom inset, which the keyboard covers.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.fill, { backgroundColor: colors.background }]}
-    >
-      <View role="main" style={[styles.fill, safeArea]}>
-        {banner}
-        <View style={column}>
-          <ScreenHeader title={title} subtitle={subtitle} onBack={onBack} actions={headerActions} />
-        </View>
-        <View style={styles.fill}>
-          {scrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[column, styles.content]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.fill, column]}>{children}</View>
-          )}
-          {overlay}
-        </View>
-        {Boolean(actions) && (
-          <View style={[styles.actionBar, { borderTopColor: colors.outlineVariant }]}>
-            <View style={[styles.formColumn, styles.actions]}>
-              {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
-              {actions}
-            </View>
-          </View>
-        )}
+    <View role="main" style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
+      {banner}
+      <View style={column}>
+        <ScreenHeader title={title} subtitle={subtitle} onBack={onBack} actions={headerActions} />
       </View>
-    </KeyboardAvoidingView>
+      <View style={styles.fill}>
+        {scrollable ? (
+          <ScrollView
+            // Content without a control must still scroll by keyboard.
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, column]}>{children}</View>
+        )}
+        {overlay}
+      </View>
+      {Boolean(actions) && (
+        <View style={[styles.actionBar, { borderTopColor: colors.outlineVariant }]}>
+          <View style={[styles.formColumn, styles.actions]}>
+            {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
+            {actions}
+          </View>
+        </View>
+      )}
+    </View>
   );
 }
 

@@ -1,6 +1,8 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { AppText } from './AppText';
+import { mixColours } from './theme/colour';
+import { useAppTheme } from './theme/theme';
 import { layout, spacing } from './theme/tokens';
 
 interface SwitchRowProps {
@@ -12,6 +14,11 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ label, description, value, onChange, disabled }: SwitchRowProps) {
+  const { colors } = useAppTheme();
+  const trackColours = {
+    false: colors.outline,
+    true: mixColours(colors.primary, colors.background, 0.4),
+  };
   return (
     <View style={styles.row}>
       {/* The text extends the switch's touch target, without being a second accessible control. */}
@@ -25,7 +32,13 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Swi
         <AppText>{label}</AppText>
         {description !== undefined && <AppText variant="secondary">{description}</AppText>}
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} />
+      <Switch
+        aria-label={label}
+        trackColor={trackColours}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+      />
     </View>
   );
 }
