@@ -35,7 +35,8 @@ async function writeManifest(): Promise<void> {
     name: 'family-bank-server',
     private: true,
     type: 'module',
-    scripts: { start: 'node main.js' },
+    // Without `exec`, the shell that npm starts does not forward SIGTERM.
+    scripts: { start: 'exec node main.js' },
     dependencies: Object.fromEntries(names.map((name) => [name, getLockedVersion(name)])),
   };
   await writeFile(join(OUTPUT_DIRECTORY, 'package.json'), JSON.stringify(content, null, 2));

@@ -1,5 +1,4 @@
 import { createHmac, hkdfSync } from 'node:crypto';
-import { constants as zlibConstants } from 'node:zlib';
 import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import fastify, { type FastifyInstance, LogController } from 'fastify';
@@ -65,8 +64,7 @@ async function createContext(
 /** A plugin, so that its hooks do not apply to the browser app's files. */
 async function registerApi(api: FastifyInstance): Promise<void> {
   await api.register(compress, {
-    encodings: ['br', 'gzip'],
-    brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+    encodings: ['gzip'],
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });

@@ -17,11 +17,13 @@ function listLedgerSelections({
   return [
     {
       table: 'transactions',
+      isIndexed: true,
       where: (bind) =>
         `account_id = any(${bind(accountIds)}) and date > ${bind(afterDay)} and not deleted`,
     },
     {
       table: 'interestRuns',
+      isIndexed: true,
       where: (bind) =>
         `account_id = any(${bind(accountIds)}) and month >= ${bind(getMonth(afterDay))} and not deleted`,
     },
@@ -32,7 +34,7 @@ function listScopeSelections(scope: BankScope): RowSelection[] {
   const selections = scope.ledgers ? listLedgerSelections(scope.ledgers) : [];
   for (const table of TABLE_NAMES) {
     const ids = scope.ids[table];
-    if (ids) selections.push({ table, where: (bind) => `id = any(${bind(ids)})` });
+    if (ids) selections.push({ table, isIndexed: true, where: (bind) => `id = any(${bind(ids)})` });
     if (scope.liveTables.includes(table)) selections.push({ table, where: () => 'not deleted' });
   }
   if (scope.waitingRequests) {

@@ -15,8 +15,11 @@ export async function loadReceipts<Verdict>(
 ): Promise<Map<string, Verdict>> {
   const receipts = await executeSql<{ id: string; verdict: Verdict }>(
     family.db,
-    `select id, verdict from receipts
-    where family_id = $1 and id = any($2) and actor_id = $3 and kind = $4`,
+    // LIMIT forces one key lookup for each id; `id = any($2)` may scan all the family's receipts.
+    `select receipt.* from unnest($2::uuid[]) as requested_id, lateral (
+      select id, verdict from receipts
+      where family_id = $1 and id = requested_id and actor_id = $3 and kind = $4 limit 1
+    ) as receipt`,
     [family.familyId, ids, actorId, kind],
   );
   return new Map(receipts.map(({ id, verdict }) => [id, verdict]));

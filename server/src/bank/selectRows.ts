@@ -7,6 +7,8 @@ export interface RowSelection {
   table: TableName;
   /** Returns an SQL condition on the table's columns. */
   where(bind: BindValue): string;
+  /** The condition has an index of its own, so the family's other rows need not be scanned. */
+  isIndexed?: boolean;
 }
 
 /** Reads the rows of one family that match any of `selections`, in one statement. */
@@ -18,11 +20,14 @@ export async function selectRows(
   if (selections.length === 0) return {};
   const { values, bind } = createParameters();
   const family = bind(familyId);
-  const queries = selections.map(({ table, where }) => {
+  const queries = selections.map(({ table, where, isIndexed }) => {
     const { name, selectList } = TABLE_SQL[table];
+    // No index serves IS NOT DISTINCT FROM, which leaves the planner only the condition's index.
+    const operator = isIndexed ? 'is not distinct from' : '=';
+    const condition = `family_id ${operator} ${family} and (${where(bind)})`;
     return `
       select '${table}' as "table", json_agg(selected) as rows
-      from (select ${selectList} from ${name} where family_id = ${family} and (${where(bind)})) as selected`;
+      from (select ${selectList} from ${name} where ${condition}) as selected`;
   });
 
   type Result = { table: TableName; rows: RowOf<TableName>[] | null };

@@ -1,3 +1,4 @@
+import type { Db } from '../database/Tables';
 import { HttpError, UnauthorizedError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
 import { findMember } from './findMember';
@@ -15,6 +16,20 @@ export class FamilyIdTakenError extends HttpError {
   }
 }
 
+/** The user's row lock orders simultaneous attempts to set up, restore or join a family. */
+export async function lockUserWithoutFamily(db: Db, userId: string): Promise<void> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!user) throw new UnauthorizedError();
+
+  const member = await findMember(db, userId);
+  if (member) throw new AlreadyMemberError();
+}
+
 /**
  * Like `withFamilyLock`, for a family that does not exist yet. `work` must write the `families` row
  * and the `members` row of the user; a trigger on the latter nudges the user's devices.
@@ -25,18 +40,7 @@ export function withNewFamily<Result>(
   work: (family: LockedFamily) => Promise<Result>,
 ): Promise<Result> {
   return context.db.transaction().execute(async (db) => {
-    // The user's row lock orders simultaneous attempts to set up, restore or join a family.
-    const user = await db
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', userId)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    if (!user) throw new UnauthorizedError();
-
-    const member = await findMember(db, userId);
-    if (member) throw new AlreadyMemberError();
-
+    await lockUserWithoutFamily(db, userId);
     const clock = await db
       .insertInto('familyClocks')
       .values({ familyId })

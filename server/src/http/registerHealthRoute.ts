@@ -7,7 +7,7 @@ export function registerHealthRoute(api: Api, { db }: ServerContext): void {
   api.get(
     '/health',
     {
-      config: { access: 'public' },
+      config: { access: 'public', rateLimit: false },
       schema: {
         summary: 'Check that the database answers',
         response: { 200: z.object({ status: z.literal('ok') }) },

@@ -90,7 +90,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       posted_at timestamptz not null,
       foreign key (account_id, family_id) references accounts on delete cascade`,
     )};
-    create unique index interest_runs_one_per_month on interest_runs (account_id, family_id, month)
+    create unique index interest_runs_one_per_month on interest_runs (account_id, month, family_id)
       where not deleted;
 
     ${createSyncedTable(
@@ -105,6 +105,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       author_id uuid,
       foreign key (account_id, family_id) references accounts on delete cascade`,
     )};
-    create index transactions_by_date on transactions (account_id, family_id, date);
+    create index transactions_by_date on transactions (account_id, date);
   `.execute(db);
 }
