@@ -34,6 +34,10 @@ export function getJobPaymentId(job: Pick<Job, 'id' | 'repeat'>, week: Day): str
   return deriveId('job-payment', job.id, getPeriod(job, week));
 }
 
+export function isJobOfferedTo(job: Job, childId: string): boolean {
+  return job.childId === null || job.childId === childId;
+}
+
 export function isJobFinished(job: Job): boolean {
   return job.repeat === 'ONCE' && job.paidWeek !== null;
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema } from '../bank/fields';
+import { idSchema, timestampSchema } from '../bank/fields';
 import { deviceNameSchema } from './auth';
 
 /** Crockford's base 32, which omits the letters that look like digits. */
@@ -26,7 +26,9 @@ export function formatPairingCode(code: string): string {
 
 export const pairingRequestSchema = z.object({ childId: idSchema });
 
-export const pairingResponseSchema = z.object({ code: z.string() });
+export const pairingResponseSchema = z.object({ code: z.string(), issuedAt: timestampSchema });
+
+export type Pairing = z.infer<typeof pairingResponseSchema>;
 
 export const pairingTokenRequestSchema = z.object({
   code: z.string().max(64).overwrite(normalizePairingCode),

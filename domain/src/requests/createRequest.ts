@@ -12,7 +12,7 @@ import {
 } from '../changes/refusal';
 import type { RuleContext } from '../changes/tableRule';
 import { goalSchema } from '../goals/goal';
-import { getJobRequestId, isJobPaid } from '../jobs/job';
+import { getJobRequestId, isJobOfferedTo, isJobPaid } from '../jobs/job';
 import { type ChildRequest, requestSchema } from './request';
 
 export const requestPatchSchema = requestSchema
@@ -33,7 +33,7 @@ function resolveJobContent(
   if (!week || week !== getWeekStart(week)) return refuseInvalid('week', 'week must be a Monday');
   if (week > getFamilyToday(bank, nowMs)) return refuse('FUTURE_DATE', 'week');
   const job = bank.jobs.get(jobId);
-  if (!job || (job.childId ?? childId) !== childId) return refuse('NOT_FOUND', 'jobId');
+  if (!job || !isJobOfferedTo(job, childId)) return refuse('NOT_FOUND', 'jobId');
   if (job.deleted) return refuse('DELETED', 'jobId');
   if (id !== getJobRequestId(job, childId, week)) {
     return refuseInvalid('id', 'id must be derived from jobId, childId and week');

@@ -25,6 +25,15 @@ export interface Tables extends SyncedTables {
     lastUsedAt: Date;
   };
   signInCodes: { emailHash: string; codeHash: string; guessCount: number; expiresAt: Date };
+  invitations: { id: string; familyId: string; email: string; expiresAt: Date };
+  /** `userId` is the parent who issued the code. */
+  pairings: {
+    familyId: string;
+    childId: string;
+    codeHash: string;
+    userId: string;
+    expiresAt: Date;
+  };
   attempts: { keyHash: string; expiryTimes: Date[]; expiresAt: Date };
   /** The row that every write locks. Deleting it cascades to all of the family's data. */
   familyClocks: { familyId: string; lastStamp: Generated<number>; rowCount: Generated<number> };

@@ -5,6 +5,7 @@ import * as pocketMoney from './migrations/003-pocketMoney';
 import * as goals from './migrations/004-goals';
 import * as family from './migrations/005-family';
 import * as imports from './migrations/006-imports';
+import * as invitationsAndPairings from './migrations/007-invitationsAndPairings';
 import type { Db } from './Tables';
 
 const MIGRATIONS = {
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '004-goals': goals,
   '005-family': family,
   '006-imports': imports,
+  '007-invitationsAndPairings': invitationsAndPairings,
 };
 
 /** Applies all pending migrations in one transaction. Processes that start together take turns. */

@@ -14,6 +14,8 @@ async function deleteExpiredRows({ db, clock }: ServerContext): Promise<void> {
   await db.deleteFrom('sessions').where('lastUsedAt', '<=', idleSince).execute();
   await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
   await db.deleteFrom('attempts').where('expiresAt', '<=', now).execute();
+  await db.deleteFrom('invitations').where('expiresAt', '<=', now).execute();
+  await db.deleteFrom('pairings').where('expiresAt', '<=', now).execute();
 }
 
 async function settleOrLogFailure(context: ServerContext, familyId: string): Promise<void> {
