@@ -1,15 +1,14 @@
 import { deriveId } from '../bank/deriveId';
 import { getChildLedger } from '../bank/queries';
 import type { Rows } from '../bank/tables';
-import type { Day } from '../calendar/day';
+import { type Day, getWeekStart } from '../calendar/day';
 import { isRefusal, type Refusal, refuse } from '../changes/refusal';
 import type { RuleContext } from '../changes/tableRule';
+import { DEFAULT_GOAL_EMOJI } from '../goals/goal';
 import { goalRule } from '../goals/goalRule';
 import { getJobPaymentId } from '../jobs/job';
 import { postEntry } from '../ledger/postEntry';
 import type { ChildRequest } from './request';
-
-const DEFAULT_GOAL_EMOJI = '🎁';
 
 function getEntryFields(request: ChildRequest, date: Day, { bank }: RuleContext) {
   const accountId = getChildLedger(bank, request.childId, 'EVERYDAY').account.id;
@@ -29,7 +28,8 @@ function payJob(request: ChildRequest, date: Day, context: RuleContext): Rows | 
     { ...getEntryFields(request, date, context), id, kind: 'LODGEMENT' },
     context,
   );
-  const paidWeek = job.paidWeek !== null && job.paidWeek > week ? job.paidWeek : week;
+  const latestWeek = job.paidWeek !== null && job.paidWeek > week ? job.paidWeek : week;
+  const paidWeek = job.repeat === 'ONCE' ? getWeekStart(date) : latestWeek;
   return isRefusal(payment) ? payment : { ...payment, jobs: [{ ...job, paidWeek }] };
 }
 

@@ -43,6 +43,16 @@ function applyStatus(
   };
 }
 
+/** A job that is done again after a decline is checked and priced as it is now. */
+function reopenJobRequest(
+  { id, childId, kind, jobId, week }: ChildRequest,
+  patch: RequestPatch,
+  context: RuleContext,
+): Rows | Refusal {
+  const request = createRequest(id, { childId, kind, jobId, week: patch.week ?? week }, context);
+  return isRefusal(request) ? request : applyStatus(request, patch, context);
+}
+
 /**
  * The status orders concurrent changes, not `updatedAt`: any decision beats WAITING, an approval is
  * final, and a repeated decision writes nothing. What a child asked for never changes.
@@ -76,10 +86,8 @@ export const requestRule: TableRule<ChildRequest, RequestPatch> = {
     if (current.status === 'WAITING') return applyStatus(current, patch, context);
 
     const followsDecline = current.status === 'DECLINED' && !context.isStale;
-    if (status === 'WAITING') {
-      const isJobDoneAgain = followsDecline && current.kind === 'JOB';
-      return isJobDoneAgain ? saveAsWaiting(current, context) : {};
-    }
+    if (followsDecline && current.kind === 'JOB') return reopenJobRequest(current, patch, context);
+    if (status === 'WAITING') return {};
     return followsDecline ? applyStatus(current, patch, context) : refuse('ALREADY_DECIDED');
   },
 

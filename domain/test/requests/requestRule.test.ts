@@ -151,4 +151,13 @@ describe('a job', () => {
     family.save('requests', claim, avaActor);
     expect(family.bank.requests.get(claim.id)).toMatchObject({ status: 'WAITING', reply: '' });
   });
+
+  test('that is marked Done again after a decline has its current pay', () => {
+    const job = addJob('WEEKLY');
+    const id = family.save('requests', createClaim(job), avaActor);
+    setStatus(id, 'DECLINED');
+    family.save('jobs', { id: job.id, amountMinor: 50 });
+    family.save('requests', createClaim(job), avaActor);
+    expect(family.bank.requests.get(id).amountMinor).toBe(50);
+  });
 });
