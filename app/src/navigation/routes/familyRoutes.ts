@@ -1,5 +1,107 @@
+import { PAIRING_PATH } from '../../screens/pairing/pairingLink';
 import type { RouteDefinitions } from '../RouteDefinition';
 
-export type FamilyParams = Record<never, never>;
+export type FamilyParams = {
+  GrownUps: undefined;
+  Invite: undefined;
+  MemberName: undefined;
+  Devices: undefined;
+  PairingCode: { childId: string };
+  PairDevice: { source?: 'link' } | undefined;
+  Requests: undefined;
+  DeclineRequest: { requestId: string };
+  Jobs: undefined;
+  AddJob: undefined;
+  EditJob: { jobId: string };
+  Ask: undefined;
+  AskForm: { kind: 'SPEND' | 'SAVE' | 'GOAL' };
+  ChildJobs: undefined;
+};
 
-export const familyRoutes: RouteDefinitions<FamilyParams> = {};
+export const familyRoutes: RouteDefinitions<FamilyParams> = {
+  GrownUps: {
+    path: 'grown-ups',
+    title: 'Grown-ups',
+    audiences: ['parent'],
+    load: async () => (await import('../../screens/grown-ups/GrownUpsScreen')).GrownUpsScreen,
+  },
+  Invite: {
+    path: 'grown-ups/invite',
+    title: 'Invite a grown-up',
+    audiences: ['parent'],
+    load: async () => (await import('../../screens/grown-ups/InviteScreen')).InviteScreen,
+  },
+  MemberName: {
+    path: 'grown-ups/name',
+    title: 'Your name',
+    audiences: ['parent'],
+    load: async () => (await import('../../screens/grown-ups/MemberNameScreen')).MemberNameScreen,
+  },
+  Devices: {
+    path: 'signed-in-devices',
+    title: 'Devices',
+    audiences: ['parent'],
+    load: async () => (await import('../../screens/devices/DevicesScreen')).DevicesScreen,
+  },
+  PairingCode: {
+    path: 'child/:childId/connect',
+    title: 'Connect a device',
+    audiences: ['parent'],
+    load: async () => (await import('../../screens/pairing/PairingCodeScreen')).PairingCodeScreen,
+  },
+  PairDevice: {
+    path: PAIRING_PATH,
+    title: "Connect a child's device",
+    audiences: ['signedOut', 'parent'],
+    load: async () => (await import('../../screens/pairing/PairDeviceScreen')).PairDeviceScreen,
+  },
+  Requests: {
+    path: 'requests',
+    title: 'Requests',
+    audiences: ['parent'],
+    load: async () => (await import('../../screens/requests/RequestsScreen')).RequestsScreen,
+  },
+  DeclineRequest: {
+    path: 'requests/:requestId/decline',
+    title: 'Decline',
+    audiences: ['parent'],
+    load: async () =>
+      (await import('../../screens/requests/DeclineRequestScreen')).DeclineRequestScreen,
+  },
+  Jobs: {
+    path: 'jobs',
+    title: 'Jobs',
+    audiences: ['parent'],
+    load: async () => (await import('../../screens/jobs/JobsScreen')).JobsScreen,
+  },
+  AddJob: {
+    path: 'jobs/new',
+    title: 'Add job',
+    audiences: ['parent'],
+    load: async () => (await import('../../screens/jobs/AddJobScreen')).AddJobScreen,
+  },
+  EditJob: {
+    path: 'jobs/:jobId/edit',
+    title: 'Edit job',
+    audiences: ['parent'],
+    load: async () => (await import('../../screens/jobs/EditJobScreen')).EditJobScreen,
+  },
+  Ask: {
+    path: 'ask',
+    title: 'Ask a grown-up',
+    audiences: ['child'],
+    load: async () => (await import('../../screens/requests/AskScreen')).AskScreen,
+  },
+  AskForm: {
+    path: 'ask/:kind',
+    title: 'Ask a grown-up',
+    audiences: ['child'],
+    load: async () => (await import('../../screens/requests/AskFormScreen')).AskFormScreen,
+  },
+  ChildJobs: {
+    path: 'my-jobs',
+    title: 'My jobs',
+    audiences: ['child'],
+    load: async () => (await import('../../screens/jobs/ChildJobsScreen')).ChildJobsScreen,
+  },
+};

@@ -1,0 +1,5 @@
+import { JobForm } from './JobForm';
+
+export function AddJobScreen() {
+  return <JobForm />;
+}
