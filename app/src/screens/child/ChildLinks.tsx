@@ -1,5 +1,5 @@
 import type { Child } from '@bank/domain/family/child';
-import { mdiFileDocumentOutline } from '@mdi/js';
+import { mdiBroom, mdiFileDocumentOutline, mdiTabletCellphone } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ListRow } from '../../ui/ListRow';
@@ -12,12 +12,24 @@ export function ChildLinks({ child }: { child: Child }) {
   return (
     <View>
       <PocketMoneyRow childId={childId} />
+      <ListRow
+        icon={mdiBroom}
+        title="Jobs"
+        description="Ways to earn a little more"
+        onPress={() => navigation.navigate('Jobs')}
+      />
       <SimulatorRows child={child} />
       <ListRow
         icon={mdiFileDocumentOutline}
         title="Statement"
         description="A month or a year, to print or share"
         onPress={() => navigation.navigate('Statement', { childId })}
+      />
+      <ListRow
+        icon={mdiTabletCellphone}
+        title={`Connect ${child.name}'s device`}
+        description="To look and to ask, without an e-mail address"
+        onPress={() => navigation.navigate('PairingCode', { childId })}
       />
     </View>
   );

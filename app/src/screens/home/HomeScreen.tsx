@@ -7,7 +7,9 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Grid } from '../../ui/Grid';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { InvitationNotice } from '../invitation/InvitationNotice';
 import { OutboxNotices } from '../refusals/OutboxNotices';
+import { WaitingRequests } from '../requests/WaitingRequests';
 import { ChildCard } from './ChildCard';
 import { HomeActions } from './HomeActions';
 
@@ -30,6 +32,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       actions={<HomeActions hasChildren={children.length > 0} />}
     >
       <OutboxNotices />
+      <InvitationNotice />
+      <WaitingRequests />
       {children.length === 0 && (
         <EmptyState
           title="Add your first child"

@@ -1,4 +1,11 @@
-import { mdiDeleteOutline, mdiTrayArrowDown, mdiTrayArrowUp } from '@mdi/js';
+import {
+  mdiAccountMultipleOutline,
+  mdiBroom,
+  mdiDeleteOutline,
+  mdiDevices,
+  mdiTrayArrowDown,
+  mdiTrayArrowUp,
+} from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useActor } from '../../state/bankHooks';
 import { Icon } from '../../ui/Icon';
@@ -13,6 +20,26 @@ export function SettingsLinks() {
   const isOwner = useActor().role === 'OWNER';
   return (
     <>
+      <Section title="Your family" gap="none">
+        <ListRow
+          icon={mdiAccountMultipleOutline}
+          title="Grown-ups"
+          description="Run the bank with someone else"
+          onPress={() => navigation.navigate('GrownUps')}
+        />
+        <ListRow
+          icon={mdiDevices}
+          title="Devices"
+          description="See where the bank is signed in"
+          onPress={() => navigation.navigate('Devices')}
+        />
+        <ListRow
+          icon={mdiBroom}
+          title="Jobs"
+          description="Ways for children to earn"
+          onPress={() => navigation.navigate('Jobs')}
+        />
+      </Section>
       <Section title="Your data" gap="none">
         <ListRow
           icon={mdiTrayArrowDown}

@@ -10,6 +10,7 @@ import { useAppForm } from '../../ui/form/useAppForm';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { InvitationGate } from '../invitation/InvitationGate';
 import { BANK_FIELD_NAMES, BankFields } from '../settings/BankFields';
 import { formatFamilyFields, parseFamilyFields } from '../settings/familyFormValues';
 import { RATE_FIELD_NAMES, RateFields } from '../settings/RateFields';
@@ -39,27 +40,29 @@ export function SetupScreen() {
   });
 
   return (
-    <form.AppForm>
-      <Screen
-        title="Set up your bank"
-        width="form"
-        errorMessage={errorMessage}
-        actions={<form.SubmitButton label="Save" />}
-      >
-        <AppText tone="muted">No real money moves, and you can change all of this later.</AppText>
-        <BankFields form={form} fields={BANK_FIELD_NAMES} />
-        <Section title="Interest" gap="lg">
-          <RateFields form={form} fields={RATE_FIELD_NAMES} />
-        </Section>
-        <Section title="Already have a bank?" gap="none">
-          <ListRow
-            icon={mdiBackupRestore}
-            title="Restore a backup"
-            onPress={() => navigation.navigate('Restore')}
-          />
-          <SignOutRow />
-        </Section>
-      </Screen>
-    </form.AppForm>
+    <InvitationGate>
+      <form.AppForm>
+        <Screen
+          title="Set up your bank"
+          width="form"
+          errorMessage={errorMessage}
+          actions={<form.SubmitButton label="Save" />}
+        >
+          <AppText tone="muted">No real money moves, and you can change all of this later.</AppText>
+          <BankFields form={form} fields={BANK_FIELD_NAMES} />
+          <Section title="Interest" gap="lg">
+            <RateFields form={form} fields={RATE_FIELD_NAMES} />
+          </Section>
+          <Section title="Already have a bank?" gap="none">
+            <ListRow
+              icon={mdiBackupRestore}
+              title="Restore a backup"
+              onPress={() => navigation.navigate('Restore')}
+            />
+            <SignOutRow />
+          </Section>
+        </Screen>
+      </form.AppForm>
+    </InvitationGate>
   );
 }

@@ -1,10 +1,13 @@
 import { emailSchema } from '@bank/domain/protocol/auth';
+import { mdiTabletCellphone } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSession, useSessionActions } from '../../state/sessionHooks';
+import { Button } from '../../ui/Button';
 import { useAppForm } from '../../ui/form/useAppForm';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ServerAddressRow } from './ServerAddressRow';
+import { SignedOutNotice } from './SignedOutNotice';
 import { WelcomeCard } from './WelcomeCard';
 
 interface EmailStepProps {
@@ -13,6 +16,7 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps) {
+  const navigation = useNavigation();
   const { isExpired, canChangeServer } = useSession();
   const { requestCode } = useSessionActions();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -35,15 +39,7 @@ export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps) {
         errorMessage={errorMessage}
         actions={<form.SubmitButton label="Send code" />}
       >
-        {isExpired ? (
-          <Notice
-            tone="warning"
-            title="You were signed out"
-            message="Sign in again. Any changes that were waiting on this device are kept."
-          />
-        ) : (
-          <WelcomeCard />
-        )}
+        {isExpired ? <SignedOutNotice /> : <WelcomeCard />}
         <form.AppField name="email" validators={{ onSubmit: emailSchema }}>
           {(field) => (
             <field.TextField
@@ -57,6 +53,12 @@ export function EmailStep({ defaultEmail, onCodeSent }: EmailStepProps) {
             />
           )}
         </form.AppField>
+        <Button
+          variant="text"
+          icon={mdiTabletCellphone}
+          label="Connect a child's device"
+          onPress={() => navigation.navigate('PairDevice')}
+        />
         {canChangeServer && <ServerAddressRow />}
       </Screen>
     </form.AppForm>
