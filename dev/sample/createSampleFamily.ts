@@ -22,7 +22,7 @@ async function addSampleChild(
   const firstMonth = addMonths(lastMonth, 1 - HISTORY_MONTH_COUNT);
   const child = await family.addChild(sample.name, {
     colour: CHILD_COLOURS.find(({ name }) => name === sample.colourName)?.hex,
-    ...(sample.teaching && { ...sample.teaching, teachingFrom: firstMonth }),
+    ...(sample.teachingRate && { teachingRate: sample.teachingRate, teachingFrom: firstMonth }),
   });
   await family.upsertRows('schedules', [
     { ...sample.pocketMoney, childId: child.id, startDate: getFirstDay(firstMonth) },

@@ -11,7 +11,8 @@ export interface SampleChild {
   name: string;
   colourName: (typeof CHILD_COLOURS)[number]['name'];
   pocketMoney: Pick<Schedule, 'amountMinor' | 'every' | 'savingsPercent'>;
-  teaching?: { teachingRate: number; teachingCapMinor: number };
+  /** Percent a month. */
+  teachingRate?: number;
   /** Lodged in Savings on the first day. */
   openingMinor: number;
   /** Lodged in Savings every year on `monthDay` (mm-dd). */
@@ -30,7 +31,7 @@ export const SAMPLE_CHILDREN = {
     name: 'Ava',
     colourName: 'Green',
     pocketMoney: { amountMinor: 500, every: 'WEEK', savingsPercent: 40 },
-    teaching: { teachingRate: 2, teachingCapMinor: 2000 },
+    teachingRate: 2,
     openingMinor: 5000,
     gifts: [{ monthDay: '05-14', note: 'Birthday money from Granny', amountMinor: 2000 }],
     purchases: [
