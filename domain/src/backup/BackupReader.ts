@@ -15,11 +15,11 @@ import {
   backupPageSchema,
 } from './backupFormat';
 import { isRestorableRow, type RowCheckContext } from './checkRestoredRow';
-import { findBankFault } from './findBankFault';
+import { findBankFault, hasRepeatedRun } from './findBankFault';
 import { LedgerAudit } from './LedgerAudit';
 import { type RestoreTarget, retargetRows } from './retargetRows';
 
-export const NOT_A_BACKUP = refuseInvalid('file', 'This file is not a backup made by this app');
+const NOT_A_BACKUP = refuseInvalid('file', 'This file is not a backup made by this app');
 
 /** A change of time zone can move "today" back by up to two days. */
 const TIME_ZONE_MARGIN_DAYS = 2;
@@ -113,6 +113,10 @@ export class BackupReader {
 
     const rows = retargetRows({ [table]: pageRows }, this.target, context);
     this.recordRows(rows);
+    // Checked before `finish`, because the database would reject the page.
+    if (table === 'interestRuns' && hasRepeatedRun(this.bank)) {
+      return refuseDamagedBackup('a month is calculated twice');
+    }
     const isTooLarge =
       this.lineCount - 1 > MAX_PAGE_COUNT ||
       this.rowCount > LIMITS.familyRowCount ||

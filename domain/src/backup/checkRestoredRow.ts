@@ -37,9 +37,11 @@ const ROW_CHECKS: { [Table in TableName]: RowCheck<RowOf<Table>> } = {
     isTypedAmount({ amountMinor: child.teachingCapMinor ?? 0, scale: child.scale }),
   accounts: (account, context) =>
     !account.deleted &&
+    account.balanceMinor >= 0 &&
     context.hasRow('children', account.childId) &&
     isPast(account.interestPaidThrough, context),
   imports: (record, context) =>
+    record.rowCount <= LIMITS.familyRowCount &&
     record.accounts.length <= 2 * LIMITS.childCount &&
     record.accounts.every(
       ({ accountId, interestPaidThrough }) =>

@@ -25,9 +25,11 @@ export function findBankFault(bank: Bank): string | null {
   if (children.length > LIMITS.childCount) return 'it has too many children';
   const openJobs = bank.jobs.listLive().filter((job) => !isJobFinished(job));
   if (openJobs.length > LIMITS.openJobCount) return 'it has too many jobs';
-
-  const runs = bank.interestRuns.listLive();
-  const runKeys = new Set(runs.map(({ accountId, month }) => `${accountId}/${month}`));
-  if (runKeys.size < runs.length) return 'a month is calculated twice';
   return children.map((child) => findChildFault(bank, child)).find(Boolean) ?? null;
+}
+
+/** A ledger holds one run a month, so a repeated month leaves it with fewer runs than the table. */
+export function hasRepeatedRun(bank: Bank): boolean {
+  const ledgerRunCount = [...bank.ledgers.values()].reduce((sum, { runs }) => sum + runs.size, 0);
+  return ledgerRunCount < bank.interestRuns.listLive().length;
 }

@@ -52,7 +52,7 @@ function createImportRows(
 
 /**
  * Returns the rows that importing `file` writes together, or every problem that prevents it. `bank`
- * needs its live schedules and imports, the deleted transactions of those imports, and the ledgers
+ * needs its live schedules and imports, every transaction of those imports, and the ledgers
  * of the file's accounts from its first day on.
  */
 export function decideImport(

@@ -28,20 +28,21 @@ import { readFileSheets } from './readFileSheets';
 
 const FILE_LIMIT = { maxBytes: IMPORT_LIMITS.fileBytes, message: IMPORT_LIMIT_MESSAGES.fileBytes };
 
-/** Adds `scope` to `base`, with the deleted transactions of the imports that are not undone. */
+/** Adds `scope` to `base`, with the imported transactions that an edit may have moved out of it. */
 async function loadImportBank(family: LockedFamily, scope: BankScope, base: Bank): Promise<Bank> {
   const bank = await family.loadBank(scope, base);
   const importIds = bank.imports.listLive().map(({ id }) => id);
-  const accountIds = scope.ledgers?.accountIds;
-  if (importIds.length === 0 || !accountIds) return bank;
-  const deletedRows = await selectRows(family.db, family.familyId, [
+  if (importIds.length === 0 || !scope.ledgers) return bank;
+  const { accountIds, afterDay } = scope.ledgers;
+  const importedRows = await selectRows(family.db, family.familyId, [
     {
       table: 'transactions',
-      where: (bind) =>
-        `account_id = any(${bind(accountIds)}) and deleted and import_id = any(${bind(importIds)})`,
+      where: (bind) => `
+        account_id = any(${bind(accountIds)}) and import_id = any(${bind(importIds)})
+        and (deleted or date <= ${bind(afterDay)})`,
     },
   ]);
-  return { ...putRows(bank, deletedRows), rowCount: bank.rowCount };
+  return { ...putRows(bank, importedRows), rowCount: bank.rowCount };
 }
 
 async function importSheets(

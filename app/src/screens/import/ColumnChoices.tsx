@@ -52,7 +52,6 @@ export function ColumnChoices({
           key={index}
           title={title}
           description={sample}
-          accessibilityLabel={`${title}, read as ${ROLE_LABELS[role]}`}
           trailing={
             <Badge label={ROLE_LABELS[role]} tone={role === 'ignore' ? 'neutral' : 'info'} />
           }

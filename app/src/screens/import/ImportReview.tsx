@@ -4,6 +4,7 @@ import type { LoadedFile } from '../../state/fileHooks';
 import { useImportPreview, usePostImport } from '../../state/importHooks';
 import { useIsOnline } from '../../state/syncHooks';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Columns } from '../../ui/Columns';
 import { LoadingState } from '../../ui/LoadingState';
 import { Notice } from '../../ui/Notice';
@@ -50,7 +51,7 @@ export function ImportReview({ file, accountId, onClose }: ImportReviewProps) {
       subtitle={file.name}
       errorMessage={isOnline ? postImport.error?.message : 'Connect to import'}
       actions={
-        <>
+        <ButtonRow>
           <Button
             variant="tonal"
             label="Cancel"
@@ -63,7 +64,7 @@ export function ImportReview({ file, accountId, onClose }: ImportReviewProps) {
             loading={isFetching || postImport.isPending}
             onPress={confirmImport}
           />
-        </>
+        </ButtonRow>
       }
     >
       {error && (

@@ -31,7 +31,7 @@ header {
 .question h2 { color: {{palette.interest}}; }
 
 table { width: 100%; border-collapse: collapse; }
-tr { break-inside: avoid; }
+tr, .account, .chart { break-inside: avoid; }
 th, td {
   padding: 3px 6px;
   border-bottom: 1px solid {{palette.outlineVariant}};
@@ -54,7 +54,6 @@ td.moneyIn { color: {{palette.moneyIn}}; }
 td.moneyOut { color: {{palette.moneyOut}}; }
 td.interest { color: {{palette.interest}}; }
 
-.chart { break-inside: avoid; }
 .chart > svg { display: block; width: 100%; overflow: visible; }
 .chart line { stroke: {{palette.outlineVariant}}; }
 .chart text { fill: {{palette.onSurfaceVariant}}; font-size: 12px; }

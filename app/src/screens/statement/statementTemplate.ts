@@ -80,7 +80,7 @@ export const STATEMENT_TEMPLATE = `<!doctype html>
   </section>
 
   {{#accounts}}
-  <section>
+  <section class="account">
     <h2>{{name}}</h2>
     <table class="entries">
       <thead>
