@@ -23,9 +23,13 @@ const CHILD_FILTERS: { [Table in TableName]: ChildFilter<RowOf<Table>> } = {
   requests: isOwnRow,
 };
 
+export function canReadAllRows(actor: Actor): boolean {
+  return actor.role !== 'CHILD';
+}
+
 /** The one visibility filter for pulls, replies and exports. `bank` must hold all accounts. */
 export function filterVisibleRows(rows: Rows, actor: Actor, bank: Bank): Rows {
-  if (actor.role !== 'CHILD') return rows;
+  if (canReadAllRows(actor)) return rows;
   return mapTables((table) =>
     rows[table]?.filter((row) => CHILD_FILTERS[table](row, actor.id, bank)),
   );
@@ -33,6 +37,6 @@ export function filterVisibleRows(rows: Rows, actor: Actor, bank: Bank): Rows {
 
 /** Returns the part of `bank` that `actor` may read. */
 export function filterVisibleBank(bank: Bank, actor: Actor): Bank {
-  if (actor.role !== 'CHILD') return bank;
+  if (canReadAllRows(actor)) return bank;
   return putRows(EMPTY_BANK, filterVisibleRows(listAllRows(bank), actor, bank));
 }
