@@ -7,6 +7,7 @@ import { LeafCard } from '../../ui/LeafCard';
 import { Plant } from '../../ui/Plant';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { spacing } from '../../ui/theme/tokens';
+import { ChildRequests } from '../requests/ChildRequests';
 import { ActivityTiles } from './ActivityTiles';
 import { CoinJars } from './CoinJars';
 import type { HomeContentProps } from './HomeContentProps';
@@ -18,6 +19,7 @@ export function SimpleHome({ childId, nextGoal }: HomeContentProps) {
       <>
         {nextGoal && <GoalPicture progress={nextGoal} />}
         <ActivityTiles childId={childId} isSimpleMode />
+        <ChildRequests childId={childId} />
       </>
     </Columns>
   );

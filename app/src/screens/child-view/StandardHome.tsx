@@ -7,6 +7,7 @@ import { LeafCard } from '../../ui/LeafCard';
 import { spacing } from '../../ui/theme/tokens';
 import { AccountTile } from '../child/AccountTile';
 import { GoalSummary } from '../goals/GoalSummary';
+import { ChildRequests } from '../requests/ChildRequests';
 import { ThisMonthCard } from '../this-month/ThisMonthCard';
 import { ActivityTiles } from './ActivityTiles';
 import type { HomeContentProps } from './HomeContentProps';
@@ -31,6 +32,7 @@ export function StandardHome({ childId, nextGoal }: HomeContentProps) {
         <ActivityTiles childId={childId} />
       </View>
       <View style={styles.column}>
+        <ChildRequests childId={childId} />
         <ThisMonthCard childId={childId} />
         {nextGoal && (
           <LeafCard onPress={() => navigation.navigate('Goals', { childId })}>
