@@ -24,6 +24,13 @@ export function formatPairingCode(code: string): string {
   return code.replace(/(.{4})(?=.)/g, '$1-');
 }
 
+export const PAIRING_PAGE_PATH = 'pair';
+
+/** Browsers never send a URL's fragment, so `code` reaches no server or proxy log. */
+export function createPairingLink(serverUrl: string, code: string): string {
+  return `${serverUrl}/${PAIRING_PAGE_PATH}?source=link#${code}`;
+}
+
 export const pairingRequestSchema = z.object({ childId: idSchema });
 
 export const pairingResponseSchema = z.object({ code: z.string(), issuedAt: timestampSchema });

@@ -1,4 +1,4 @@
-import { PAIRING_PATH } from '../../screens/pairing/pairingLink';
+import { PAIRING_PAGE_PATH } from '@bank/domain/protocol/pairings';
 import type { RouteDefinitions } from '../RouteDefinition';
 
 export type FamilyParams = {
@@ -50,7 +50,7 @@ export const familyRoutes: RouteDefinitions<FamilyParams> = {
     load: async () => (await import('../../screens/pairing/PairingCodeScreen')).PairingCodeScreen,
   },
   PairDevice: {
-    path: PAIRING_PATH,
+    path: PAIRING_PAGE_PATH,
     title: "Connect a child's device",
     audiences: ['signedOut', 'parent'],
     load: async () => (await import('../../screens/pairing/PairDeviceScreen')).PairDeviceScreen,

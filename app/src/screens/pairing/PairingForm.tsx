@@ -4,16 +4,22 @@ import {
   PAIRING_CODE_LENGTH,
 } from '@bank/domain/protocol/pairings';
 import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
 import { useSession, useSessionActions } from '../../state/sessionHooks';
 import { AppText } from '../../ui/AppText';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { Screen } from '../../ui/Screen';
 import { ServerAddressRow } from '../sign-in/ServerAddressRow';
-import { readLinkedCode } from './pairingLink';
 
 const LINK_INSTRUCTION = 'The code is filled in. Press Connect to open your money on this device.';
 const TYPING_INSTRUCTION =
   'Ask a grown-up for a code. They can make one on their own device, in Settings, under Devices.';
+
+/** Returns the fragment of the URL that opened the app, or an empty string. */
+async function readLinkedCode(): Promise<string> {
+  const url = await Linking.getInitialURL();
+  return url?.split('#')[1] ?? '';
+}
 
 function validateCode({ value }: { value: string }) {
   if (normalizePairingCode(value).length === PAIRING_CODE_LENGTH) return undefined;
