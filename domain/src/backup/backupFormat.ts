@@ -10,8 +10,8 @@ const MEGABYTE = 1024 * 1024;
 
 export const BACKUP_LIMITS = {
   fileBytes: 100 * MEGABYTE,
-  lineLength: 2 * MEGABYTE,
-  pageRowCount: 1000,
+  lineLength: MEGABYTE,
+  pageRowCount: 200,
   /** The rows that a restore holds in memory: all but transactions and answered requests. */
   residentRowCount: 100_000,
 } as const;

@@ -1,6 +1,6 @@
 import type { Bank } from '../bank/bank';
 import { getFamilyScale, getLedger } from '../bank/queries';
-import { createTransaction, type Transaction } from '../ledger/transaction';
+import type { Transaction } from '../ledger/transaction';
 import { toAmount } from '../money/mills';
 import { groupBy } from './entry';
 import type { IdentifiedEntry } from './findDuplicates';
@@ -37,20 +37,22 @@ export function createImportedTransactions(
   const timestamp = new Date(nowMs).toISOString();
   return entries.map(({ id, accountId, kind, mills, date, note }, index) => {
     const { amountMinor, scale } = toAmount(Math.abs(mills), familyScale);
-    const fields = {
+    return {
       id,
       // A day's transactions are ordered by `createdAt`, which thus keeps the order of the file.
       createdAt: new Date(nowMs - entries.length + index).toISOString(),
+      updatedAt: timestamp,
+      deleted: false,
       accountId,
       kind,
       amountMinor,
       scale,
       date,
       note,
+      interestRunId: null,
       counterpartId: counterpartIds.get(id) ?? null,
       importId,
       authorId: actor.id,
     };
-    return createTransaction(fields, timestamp);
   });
 }

@@ -56,7 +56,8 @@ export function readDateColumn(table: Table, requestedOrder?: DateOrder): DateCo
   const linesByCell = indexDistinctCells(table, ['date']);
   const cells = [...linesByCell.keys()];
   const dayFirst = parseCells(cells, 'DAY_FIRST');
-  const monthFirst = parseCells(cells, 'MONTH_FIRST');
+  const startsWithYear = cells.every((cell) => /^\d{4}/.test(String(cell)));
+  const monthFirst = startsWithYear ? dayFirst : parseCells(cells, 'MONTH_FIRST');
   const differing = cells.find((cell) => dayFirst.get(cell) !== monthFirst.get(cell));
   if (differing === undefined) return { order: null, daysByCell: dayFirst, problem: null };
 

@@ -60,8 +60,8 @@ export function findDuplicates(
   }
 
   return keyed.map(({ entry, key, fingerprint }) => ({
-    ...entry,
     id: fingerprint + importId.slice(FINGERPRINT_LENGTH),
     isDuplicate: importedFingerprints.has(fingerprint) || addToCount(unmatchedCounts, key, -1) > 0,
+    ...entry,
   }));
 }

@@ -14,8 +14,8 @@ const KINDS_BY_LABEL = indexLabels<StatedKind>({
   TRANSFER: 'transfer',
 });
 
-const INTEREST_NOTE = /\b(interest|zinsen|interets|intereses)\b/;
-const OTHER_INTEREST_NOTE = /\b(no|without|of|special) interest\b|\binterest (free|in)\b/;
+const INTEREST_NOTE = /\b(interest|zinsen|int[eé]r[eê]ts|intereses)\b/;
+const OTHER_INTEREST_NOTE = /\b(no|without|of|special) interest\b|\binterest[ -](free|in)\b/;
 
 export function findStatedKind(cell: Cell): StatedKind | undefined {
   return KINDS_BY_LABEL.get(normaliseLabel(cell) || String(cell));
@@ -23,7 +23,7 @@ export function findStatedKind(cell: Cell): StatedKind | undefined {
 
 /** Classifies money in by its note, such as "Monthly interest" or "Bonus interest for May". */
 export function getKindFromNote(note: string): TransactionKind {
-  const label = normaliseLabel(note);
+  const label = note.toLowerCase();
   if (!INTEREST_NOTE.test(label) || OTHER_INTEREST_NOTE.test(label)) return 'LODGEMENT';
   return label.includes('bonus') ? 'BONUS' : 'INTEREST';
 }

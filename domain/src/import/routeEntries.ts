@@ -94,7 +94,8 @@ export function routeEntries(
         const message = `The account "${getExcerpt(entry.accountName)}" is neither Everyday nor Savings. Leave out that column to put every row in one account`;
         return refuseRouting(entry.line, message);
       }
-      routed.push({ ...entry, accountId: getChildLedger(draft.bank, childId, type).account.id });
+      // The spread comes last: V8 is several times slower when fields are added after one.
+      routed.push({ accountId: getChildLedger(draft.bank, childId, type).account.id, ...entry });
     }
   }
   return { ok: true, draft, entries: routed };

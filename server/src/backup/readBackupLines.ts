@@ -5,7 +5,7 @@ import { refuseDamagedBackup } from '@bank/domain/backup/BackupReader';
 import { RefusalError } from '../http/HttpError';
 
 const GZIP_SIGNATURE = '1f8b';
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 
 /** Some browsers unpack a download, so the uncompressed form is accepted too. */
 function openText(file: Buffer): AsyncIterable<string> {

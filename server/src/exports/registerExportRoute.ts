@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { refuse } from '@bank/domain/changes/refusal';
 import { EMPTY_SCOPE } from '@bank/domain/changes/scope';
 import { EXPORT_HEADER, getExportCells } from '@bank/domain/export/exportCells';
@@ -15,7 +16,7 @@ import { getMembership } from '../sessions/requestIdentity';
 
 /** Without it, Excel reads a CSV file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = Buffer.from('\uFEFF');
-const PAGE_ROW_COUNT = 1000;
+const PAGE_ROW_COUNT = 200;
 /** The order of a ledger: interest and bonus come last within their day. */
 const LEDGER_ORDER = `date, kind = 'BONUS', kind = 'INTEREST', created_at, id`;
 
@@ -32,7 +33,7 @@ async function exportTransactions(
   family: FamilySnapshot,
   actor: Actor,
   accountId: string | undefined,
-): Promise<Buffer> {
+): Promise<Readable> {
   const bank = filterVisibleBank(await family.loadBank(EMPTY_SCOPE), actor);
   if (accountId && !bank.ledgers.has(accountId)) {
     throw new RefusalError(refuse('NOT_FOUND', 'accountId'));
@@ -49,7 +50,7 @@ async function exportTransactions(
   for await (const transactions of pages) {
     chunks.push(encodeCsv(transactions.map((row) => getExportCells(bank, row))));
   }
-  return Buffer.concat(chunks);
+  return Readable.from(chunks);
 }
 
 export function registerExportRoute(api: Api, context: ServerContext): void {

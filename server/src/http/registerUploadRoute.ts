@@ -1,9 +1,12 @@
+import type { Readable } from 'node:stream';
 import type { FastifyError } from 'fastify';
 import { z } from 'zod';
 import type { Api } from './Api';
 import { HttpError } from './HttpError';
 
-export const binarySchema = z.custom<Buffer>().meta({ type: 'string', format: 'binary' });
+export const binarySchema = z
+  .custom<Buffer | Readable>()
+  .meta({ type: 'string', format: 'binary' });
 
 /** The part of a route's schema that declares its body to be a file's bytes. */
 export const UPLOAD_SCHEMA = {

@@ -8,7 +8,7 @@ const CHUNK_BYTES = 8 * 1024;
 const MAX_PART_COUNT = 2_000;
 const XML_PART = /\.(xml|rels)$/;
 /** The address of a row or a cell. The second group matches when the element is empty. */
-const ADDRESS_ATTRIBUTE = /[\s:"']r\s*=\s*["']([^"']*)["'](\s+s="\d+"\s*\/>|\s*\/>)?/g;
+const ADDRESS_ATTRIBUTE = /(?<!\sxmlns)[\s:"']r\s*=\s*["']([^"']*)["'](\s+s="\d+"\s*\/>|\s*\/>)?/g;
 const ADDRESS = /^([A-Z]{0,3})(\d{1,7})$/;
 
 /** Counts the bytes that inflating produces, because an archive's declared sizes may be false. */
