@@ -1,4 +1,5 @@
 import { createHmac, hkdfSync } from 'node:crypto';
+import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import fastify, { type FastifyInstance, LogController } from 'fastify';
@@ -64,7 +65,9 @@ async function createContext(
 /** A plugin, so that its hooks do not apply to the browser app's files. */
 async function registerApi(api: FastifyInstance): Promise<void> {
   await api.register(compress, {
-    encodings: ['gzip'],
+    encodings: ['br', 'gzip'],
+    // The fastest levels already shrink a pull tenfold, and a small window bounds the memory.
+    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1, [zlib.BROTLI_PARAM_LGWIN]: 18 } },
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });

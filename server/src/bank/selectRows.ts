@@ -11,13 +11,18 @@ export interface RowSelection {
   isIndexed?: boolean;
 }
 
-/** Reads the rows of one family that match any of `selections`, in one statement. */
-export async function selectRows(
+export interface TableJson {
+  table: TableName;
+  json: string;
+}
+
+/** Returns the text of a JSON array of one family's rows for each selection, in one statement. */
+export async function selectRowsAsJson(
   db: Db,
   familyId: string,
   selections: RowSelection[],
-): Promise<Rows> {
-  if (selections.length === 0) return {};
+): Promise<TableJson[]> {
+  if (selections.length === 0) return [];
   const { values, bind } = createParameters();
   const family = bind(familyId);
   const queries = selections.map(({ table, where, isIndexed }) => {
@@ -26,11 +31,18 @@ export async function selectRows(
     const operator = isIndexed ? 'is not distinct from' : '=';
     const condition = `family_id ${operator} ${family} and (${where(bind)})`;
     return `
-      select '${table}' as "table", json_agg(selected) as rows
+      select '${table}' as "table", coalesce(json_agg(selected)::text, '[]') as "json"
       from (select ${selectList} from ${name} where ${condition}) as selected`;
   });
+  return executeSql<TableJson>(db, queries.join(' union all '), values);
+}
 
-  type Result = { table: TableName; rows: RowOf<TableName>[] | null };
-  const results = await executeSql<Result>(db, queries.join(' union all '), values);
-  return mergeRows(results.map(({ table, rows }) => ({ [table]: rows ?? [] })));
+/** Reads the rows of one family that match any of `selections`. */
+export async function selectRows(
+  db: Db,
+  familyId: string,
+  selections: RowSelection[],
+): Promise<Rows> {
+  const results = await selectRowsAsJson(db, familyId, selections);
+  return mergeRows(results.map(({ table, json }) => ({ [table]: JSON.parse(json) })));
 }

@@ -1,9 +1,14 @@
-import { type Rows, TABLE_NAMES } from '@bank/domain/bank/tables';
+import { TABLE_NAMES, type TableName } from '@bank/domain/bank/tables';
 import { EMPTY_SCOPE } from '@bank/domain/changes/scope';
 import type { Actor } from '@bank/domain/family/actor';
-import { filterVisibleRows } from '@bank/domain/family/visibility';
+import { canReadAllRows, filterVisibleRows } from '@bank/domain/family/visibility';
 import type { PullResponse } from '@bank/domain/protocol/sync';
-import { type RowSelection, selectRows } from '../bank/selectRows';
+import {
+  type RowSelection,
+  selectRows,
+  selectRowsAsJson,
+  type TableJson,
+} from '../bank/selectRows';
 import { TABLE_SQL } from '../bank/tableSql';
 import { type FamilySnapshot, withFamilySnapshot } from '../bank/withFamilySnapshot';
 import { executeSql } from '../database/executeSql';
@@ -13,13 +18,13 @@ import type { Session } from '../sessions/findSession';
 import { formatCursor, parseCursor } from './cursor';
 
 interface Page {
-  rows: Rows;
+  tables: TableJson[];
   endStamp: number;
   more: boolean;
   reset: boolean;
 }
 
-const NO_ROWS = Object.fromEntries(TABLE_NAMES.map((table) => [table, []]));
+const EMPTY_TABLES = TABLE_NAMES.map((table) => ({ table, json: '[]' }));
 
 const UP_TO_DATE_SQL = 'select from family_clocks where family_id = $1 and last_stamp = $2';
 
@@ -36,6 +41,19 @@ const STAMP_QUERIES = TABLE_NAMES.map(
     `(select stamp from ${TABLE_SQL[table].name} where family_id = $1 and stamp > $2 order by stamp limit $3)`,
 );
 const PAGE_END_SQL = `${STAMP_QUERIES.join(' union all ')} order by stamp offset $3 - 1 limit 1`;
+
+async function readVisibleRows(
+  family: FamilySnapshot,
+  actor: Actor,
+  selections: RowSelection[],
+): Promise<TableJson[]> {
+  const { db, familyId } = family;
+  if (canReadAllRows(actor)) return selectRowsAsJson(db, familyId, selections);
+
+  const changedRows = await selectRows(db, familyId, selections);
+  const rows = filterVisibleRows(changedRows, actor, await family.loadBank(EMPTY_SCOPE));
+  return TABLE_NAMES.map((table) => ({ table, json: JSON.stringify(rows[table] ?? []) }));
+}
 
 async function readPage(
   family: FamilySnapshot,
@@ -60,9 +78,8 @@ async function readPage(
     table,
     where: (bind) => `stamp > ${bind(startStamp)} and stamp <= ${bind(endStamp)}`,
   }));
-  const changedRows = await selectRows(db, familyId, selections);
-  const rows = filterVisibleRows(changedRows, actor, await family.loadBank(EMPTY_SCOPE));
-  return { rows, endStamp, more: endStamp < position.lastStamp, reset };
+  const tables = await readVisibleRows(family, actor, selections);
+  return { tables, endStamp, more: endStamp < position.lastStamp, reset };
 }
 
 async function findPage(
@@ -70,30 +87,37 @@ async function findPage(
   { familyId, actor }: Session,
   sinceStamp: number,
 ): Promise<Page> {
-  if (familyId === null) return { rows: {}, endStamp: 0, more: false, reset: sinceStamp !== 0 };
+  if (familyId === null)
+    return { tables: EMPTY_TABLES, endStamp: 0, more: false, reset: sinceStamp !== 0 };
 
   const [upToDate] = await executeSql(context.db, UP_TO_DATE_SQL, [familyId, sinceStamp]);
-  if (upToDate) return { rows: {}, endStamp: sinceStamp, more: false, reset: false };
+  if (upToDate) return { tables: EMPTY_TABLES, endStamp: sinceStamp, more: false, reset: false };
 
   return withFamilySnapshot(context, familyId, (family) =>
     readPage(family, actor, sinceStamp, context.limits.rowsPerPage),
   );
 }
 
-/** Returns one page of the rows that changed after the cursor `since` and that the actor may read. */
+/**
+ * Returns one page of the rows that changed after the cursor `since`, as the JSON text of a
+ * `PullResponse`. It embeds PostgreSQL's JSON as it is, which saves parsing and serialising each row.
+ */
 export async function pullRows(
   context: ServerContext,
   session: Session,
   since?: string,
-): Promise<PullResponse> {
+): Promise<string> {
   const page = await findPage(context, session, since === undefined ? 0 : parseCursor(since));
-  return {
+  const header: Omit<PullResponse, TableName> = {
     cursor: formatCursor(page.endStamp),
     more: page.more,
     reset: page.reset,
     serverTime: context.clock.now().toISOString(),
     actor: session.actor,
-    ...NO_ROWS,
-    ...page.rows,
-  } as PullResponse;
+  };
+  const properties = [
+    ...Object.entries(header).map(([name, value]) => `"${name}":${JSON.stringify(value)}`),
+    ...page.tables.map(({ table, json }) => `"${table}":${json}`),
+  ];
+  return `{${properties.join(',')}}`;
 }

@@ -4,12 +4,17 @@ import {
   pushRequestSchema,
   pushResponseSchema,
 } from '@bank/domain/protocol/sync';
+import type { FastifyReply } from 'fastify';
 import type { Api } from '../http/Api';
 import { compilePlainSerializer } from '../http/compilePlainSerializer';
 import type { ServerContext } from '../ServerContext';
 import { getSession } from '../sessions/requestIdentity';
 import { pullRows } from './pullRows';
 import { pushChanges } from './pushChanges';
+
+function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
+  return reply.type('application/json').send(json);
+}
 
 export function registerSyncRoutes(api: Api, context: ServerContext): void {
   api.get(
@@ -21,9 +26,11 @@ export function registerSyncRoutes(api: Api, context: ServerContext): void {
         querystring: pullQuerySchema,
         response: { 200: pullResponseSchema },
       },
-      serializerCompiler: compilePlainSerializer,
     },
-    (request) => pullRows(context, getSession(request), request.query.since),
+    async (request, reply) => {
+      const json = await pullRows(context, getSession(request), request.query.since);
+      return sendJsonText(reply, json);
+    },
   );
 
   api.post(
