@@ -4,5 +4,4 @@ export default {
   ...nodeJestPreset,
   displayName: 'server',
   testMatch: ['<rootDir>/test/**/*.test.ts'],
-  testTimeout: 30_000,
 };

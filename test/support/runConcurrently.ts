@@ -1,0 +1,4 @@
+/** Starts `count` calls of `task` at once, and returns their results. */
+export function runConcurrently<Result>(count: number, task: (index: number) => Promise<Result>) {
+  return Promise.all(Array.from({ length: count }, (_, index) => task(index)));
+}
