@@ -1,0 +1,67 @@
+import { EDIT_GENERATORS } from './editGenerators';
+import { runEpisode } from './runEpisode';
+import { ENVIRONMENT_EVENTS } from './runStep';
+import { NETWORK_EVENT_NAMES } from './SimulatedNetwork';
+import { type SimulationServer, startSimulationServer } from './startSimulationServer';
+import type { Sabotage } from './World';
+
+const SEEDS = [1, 2, 3];
+
+jest.setTimeout(240_000);
+
+let server: SimulationServer;
+
+beforeAll(async () => {
+  server = await startSimulationServer();
+});
+
+afterAll(() => server.stop());
+
+test('every guarantee holds through every kind of change and fault', async () => {
+  const eventNames = new Set();
+  for (const seed of SEEDS) {
+    for (const { name } of await runEpisode(server, seed)) eventNames.add(name);
+  }
+
+  const expectedNames = [
+    ...Object.keys(EDIT_GENERATORS).map((name) => `save:${name}`),
+    ...['', '/catch-up', '/recalculate'].map((suffix) => `post:/interest-runs${suffix}`),
+    'post:/corrections',
+    'post:/imports',
+    ...NETWORK_EVENT_NAMES,
+    ...Object.keys(ENVIRONMENT_EVENTS),
+    'kill',
+    'failStorage:read',
+    'failStorage:write',
+    'openApp:signedOut',
+  ];
+  expect(expectedNames.filter((name) => !eventNames.has(name))).toEqual([]);
+});
+
+test('a seed replays the same events', async () => {
+  const firstTrace = await runEpisode(server, 4, { stepCount: 600 });
+  expect(await runEpisode(server, 4, { stepCount: 600 })).toEqual(firstTrace);
+});
+
+describe('the simulation fails', () => {
+  async function runSabotaged(sabotage: Sabotage) {
+    for (const seed of SEEDS) await runEpisode(server, seed, { sabotage });
+  }
+
+  test('when receipts are ignored', async () => {
+    const deleteReceipts = () => server.db.deleteFrom('receipts').execute();
+    await expect(runSabotaged(deleteReceipts)).rejects.toThrow(/^Simulation failed with seed=\d+/);
+  });
+
+  test('when the outbox is trimmed before the rows are stored', async () => {
+    const trimOnAcceptance: Sabotage = (world, _request, response) => {
+      for (const { changeId } of JSON.parse(response.body || '{}').accepted ?? []) {
+        for (const device of world.devices)
+          device.hardware.disk.delete(device.findStoredKey(changeId));
+      }
+    };
+    await expect(runSabotaged(trimOnAcceptance)).rejects.toThrow(
+      /seed=\d+ .* A saved change is missing/,
+    );
+  });
+});
