@@ -11,6 +11,15 @@ const extensions = [
   '.json',
 ];
 
+// Automatic splitting makes over a hundred tiny chunks, all of which a signed-in device fetches.
+// A group also takes its modules' dependencies, unless an earlier group already has them.
+const chunkGroups = [
+  { name: 'app', tags: ['$initial' as const] },
+  { name: 'sign-in', test: /screens[\\/]sign-in/ },
+  { name: 'home', test: /screens[\\/]home/ },
+  { name: 'screens', test: /src[\\/]screens/ },
+];
+
 const pwaOptions: Partial<VitePWAOptions> = {
   // web/serviceWorker.ts decides when to register the worker and when an update takes over.
   injectRegister: false,
@@ -50,6 +59,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../dist',
     emptyOutDir: true,
+    rolldownOptions: { output: { codeSplitting: { groups: chunkGroups } } },
     reportCompressedSize: false,
     // A browser test bounds the compressed size of the first visit instead.
     chunkSizeWarningLimit: 1000,
