@@ -39,7 +39,7 @@ function SessionSwitch({ reloadApp }: AppRootProps) {
   const viewedChildId = useViewedChildId();
   const device = useDevice();
   const currency = findFamily(useBank())?.currency ?? getDefaultCurrency(device.currency);
-  usePreloadedScreens(status === 'ready' || status === 'noFamily');
+  usePreloadedScreens();
 
   if (status === 'loading') return null;
   if (status === 'storageFailed') return <StorageFailedScreen />;

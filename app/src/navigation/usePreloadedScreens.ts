@@ -1,21 +1,29 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { useSession } from '../state/sessionHooks';
 import { getInitialRoute, loadAllScreens } from './routeTable';
+
+/** A phone's bundle already contains every screen. */
+const HAS_SPLIT_BUNDLE = Platform.OS === 'web';
 
 /** Lets the browser paint the first screen before it fetches the others. */
 const PRELOAD_DELAY_MS = 100;
 
 /**
- * In a browser, fetches Home while the stored bank is being read, and every other screen after
- * sign-in, so that they open without delay and offline. A phone's bundle already contains them.
+ * Fetches Home while a known user's bank is being read, and then every other screen, so that they
+ * open without delay and offline. A first visit fetches nothing before sign-in.
  */
-export function usePreloadedScreens(isSignedIn: boolean): void {
+export function usePreloadedScreens(): void {
+  const { status, email } = useSession();
+  const shouldLoadHome = HAS_SPLIT_BUNDLE && email !== null;
+  const shouldLoadAll = HAS_SPLIT_BUNDLE && (status === 'ready' || status === 'noFamily');
+
   useEffect(() => {
-    if (Platform.OS !== 'web') {
-      return undefined;
-    }
-    void getInitialRoute('parent').screen.load();
-    const timer = isSignedIn ? setTimeout(loadAllScreens, PRELOAD_DELAY_MS) : undefined;
+    if (shouldLoadHome) void getInitialRoute('parent').screen.load();
+  }, [shouldLoadHome]);
+
+  useEffect(() => {
+    const timer = shouldLoadAll ? setTimeout(loadAllScreens, PRELOAD_DELAY_MS) : undefined;
     return () => clearTimeout(timer);
-  }, [isSignedIn]);
+  }, [shouldLoadAll]);
 }

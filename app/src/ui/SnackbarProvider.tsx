@@ -1,13 +1,6 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { layout } from './theme/tokens';
+import { Snackbar, type SnackbarOptions } from './Snackbar';
 import { useAnnouncement } from './useAnnouncement';
-
-interface SnackbarOptions {
-  message: string;
-  action?: { label: string; onPress: () => void };
-}
 
 const TIMEOUT_MS = 4_000;
 const TIMEOUT_WITH_ACTION_MS = 10_000;
@@ -49,26 +42,5 @@ export function useSnackbar() {
 export function SnackbarOutlet() {
   const snackbar = useContext(SnackbarContext);
   const setSnackbar = useSnackbar();
-  if (snackbar === null) {
-    return null;
-  }
-  return (
-    <Snackbar
-      visible
-      elevation={0}
-      duration={Number.POSITIVE_INFINITY}
-      action={snackbar.action && { ...snackbar.action, contentStyle: styles.action }}
-      onDismiss={() => setSnackbar(null)}
-      wrapperStyle={styles.wrapper}
-      style={styles.snackbar}
-    >
-      {snackbar.message}
-    </Snackbar>
-  );
+  return snackbar && <Snackbar {...snackbar} onDismiss={() => setSnackbar(null)} />;
 }
-
-const styles = StyleSheet.create({
-  wrapper: { alignSelf: 'center', maxWidth: layout.formMaxWidth, paddingBottom: 0 },
-  snackbar: { borderRadius: layout.cornerRadius },
-  action: { minHeight: layout.touchTarget },
-});

@@ -1,4 +1,3 @@
-import { mdiPlus } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../state/syncHooks';
@@ -28,7 +27,7 @@ export function HomeActions({ hasChildren }: { hasChildren: boolean }) {
         <Button
           compact
           variant={hasChildren ? 'tonal' : 'primary'}
-          icon={mdiPlus}
+
           label="Add child"
           onPress={() => navigation.navigate('AddChild')}
         />

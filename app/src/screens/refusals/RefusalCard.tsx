@@ -17,11 +17,11 @@ import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { ChildPickerDialog } from '../../ui/ChildPickerDialog';
 import { useConfirm } from '../../ui/ConfirmProvider';
 import { useFormat } from '../../ui/FormatContext';
 import { LeafCard } from '../../ui/LeafCard';
 import { Notice } from '../../ui/Notice';
-import { PickerDialog } from '../../ui/Picker';
 import { useSnackbar } from '../../ui/SnackbarProvider';
 import { spacing } from '../../ui/theme/tokens';
 import { describeChange } from './describeChange';
@@ -105,14 +105,13 @@ export function RefusalCard({ refused: { change, refusal } }: { refused: Refused
           onPress={() => void confirmAndDiscard()}
         />
       </ButtonRow>
-      {isChildPickerOpen && (
-        <PickerDialog
-          label="Whose is it?"
-          options={listChildren(bank).map((child) => ({ value: child.id, label: child.name }))}
-          onChange={(childId) => submitReplacement(createMoveEdit(bank, change, childId))}
-          onClose={() => setIsChildPickerOpen(false)}
-        />
-      )}
+      <ChildPickerDialog
+        visible={isChildPickerOpen}
+        title="Whose is it?"
+        options={listChildren(bank)}
+        onSelect={(child) => submitReplacement(createMoveEdit(bank, change, child.id))}
+        onDismiss={() => setIsChildPickerOpen(false)}
+      />{' '}
     </LeafCard>
   );
 }
