@@ -1,4 +1,3 @@
-import { goOffline, goOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getScreenTitle, getText } from '../support/locators';
 import { generateEmail } from '../support/startBackend';
@@ -12,11 +11,11 @@ test('Sign-in names each failure and keeps what was typed', async ({ backend, op
   await expect(getField(page, 'E-mail')).toHaveAccessibleDescription(/^Enter an e-mail address/);
 
   await getField(page, 'E-mail').fill(` ${email.toUpperCase()}`);
-  await goOffline(page);
+  await page.context().setOffline(true);
   await getButton(page, 'Send code').click();
   await expect(getText(page, 'Connect to sign in')).toBeVisible();
 
-  await goOnline(page);
+  await page.context().setOffline(false);
   await page.route('**/auth/code', (route) => route.fulfill({ status: 502 }), { times: 1 });
   await getButton(page, 'Send code').click();
   await expect(getText(page, "Can't sign in right now, try again")).toBeVisible();

@@ -1,4 +1,3 @@
-import { goOffline, goOnline } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getScreenTitle, getText } from '../support/locators';
 
@@ -73,7 +72,7 @@ test('a screen that throws offers a way back and keeps the outbox', async ({
   );
   await page.goto('/add-child');
   await getField(page, 'Name').fill('Ava');
-  await goOffline(page);
+  await page.route('**/sync*', (route) => route.abort());
   await getButton(page, 'Save').click();
 
   await getButton(page, /^Ava, total/).click();
@@ -82,6 +81,6 @@ test('a screen that throws offers a way back and keeps the outbox', async ({
 
   await expect(getScreenTitle(page)).toHaveText('Maple Bank');
   await expect(getText(page, '1 change saved to send later')).toBeVisible();
-  await goOnline(page);
+  await page.unroute('**/sync*');
   await expect.poll(() => family.pullRows('children')).toMatchObject([{ name: 'Ava' }]);
 });
