@@ -1,5 +1,6 @@
 import type { Child } from '@bank/domain/family/child';
 import {
+  createPairingLink,
   formatPairingCode,
   type Pairing,
   PAIRING_LIFETIME_MINUTES,
@@ -12,7 +13,6 @@ import { Button } from '../../ui/Button';
 import { LeafCard } from '../../ui/LeafCard';
 import { Notice } from '../../ui/Notice';
 import { spacing } from '../../ui/theme/tokens';
-import { createPairingLink } from './pairingLink';
 import { QrCode } from './QrCode';
 
 interface PairingInstructionsProps {
