@@ -44,7 +44,7 @@ export function StopSlider({ label, stops, value, valueText, onChange }: StopSli
           value={index}
           onValueChange={selectStop}
           minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.outline}
+          maximumTrackTintColor={colors.outlineVariant}
           thumbTintColor={colors.primary}
           style={styles.slider}
         />

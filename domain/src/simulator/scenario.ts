@@ -17,6 +17,7 @@ import {
 import type { Payment } from './hypotheticalEntries';
 
 const WEEKS_PER_PAYMENT = { WEEK: 1, FORTNIGHT: 2, MONTH: 52 / 12 };
+const EXAMPLE_WEEKLY_MINOR = 200;
 
 /** The slider values of "What if?". Null keeps the child's real pocket money or rate. */
 export interface Scenario {
@@ -76,6 +77,13 @@ export function getScenarioBaseline(bank: Bank, childId: string, today: Day): Sc
     averageWeeklyMills: getAverageWeeklyMills(schedules, toMills(1, currentTerms.roundingScale)),
     weeklyPaydaysByMonth: groupByMonth(weeklyPaydays, getMonth(today)),
   };
+}
+
+/** Returns the child's real figures, or an example weekly saving if those would project zero. */
+export function getInitialScenario(baseline: ScenarioBaseline): Scenario {
+  if (baseline.balanceMills > 0 || baseline.averageWeeklyMills > 0) return DEFAULT_SCENARIO;
+  const weeklyMills = toMills(EXAMPLE_WEEKLY_MINOR, baseline.currentTerms.roundingScale);
+  return { ...DEFAULT_SCENARIO, weeklyMills };
 }
 
 function getScenarioTerms({ terms }: PlannedMonth, scenario: Scenario): InterestTerms | null {

@@ -1,5 +1,9 @@
 import { LIMITS } from '../../src/limits';
-import { DEFAULT_SCENARIO, getScenarioBaseline } from '../../src/simulator/scenario';
+import {
+  DEFAULT_SCENARIO,
+  getInitialScenario,
+  getScenarioBaseline,
+} from '../../src/simulator/scenario';
 import { listGuessStops, listSliderStops } from '../../src/simulator/sliderStops';
 import { listTeachingCosts } from '../../src/simulator/teachingCost';
 import { getDoubling, projectWhatIf } from '../../src/simulator/whatIf';
@@ -83,6 +87,10 @@ describe('projectWhatIf', () => {
       reachesCeiling: true,
     });
   });
+});
+
+test('a child with no money and no pocket money starts from an example weekly saving', () => {
+  expect(getInitialScenario(getAvaBaseline(new TestBank())).weeklyMills).toBe(2_000);
 });
 
 describe('getDoubling', () => {

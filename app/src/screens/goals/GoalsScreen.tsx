@@ -45,7 +45,8 @@ function Goals({ child }: { child: Child }) {
 
   return (
     <Screen
-      title={isParent ? `${child.name}'s goals` : 'My goals'}
+      title={isParent ? 'Goals' : 'My goals'}
+      subtitle={isParent ? child.name : undefined}
       errorMessage={errorMessage}
       actions={addButton}
     >

@@ -19,6 +19,7 @@ export function StorySummary({ layers: { interestMills, compoundMills } }: { lay
           interest!
         </AppText>
       )}
+      <AppText variant="secondary">When you spend, it comes out of what you put in first.</AppText>
     </LeafCard>
   );
 }

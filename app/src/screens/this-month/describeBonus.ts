@@ -1,11 +1,13 @@
 import { findForfeitingWithdrawal } from '@bank/domain/simulator/explainRun';
 import type { MonthForecast } from '@bank/domain/simulator/thisMonth';
+import { mdiStar, mdiStarOffOutline, mdiStarOutline } from '@mdi/js';
 import type { Format } from '../../ui/FormatContext';
 import type { StatusTone } from '../../ui/statusColours';
 import { describeMissedBonus } from '../story/describeMissedBonus';
 
 interface BonusDescription {
   tone: StatusTone;
+  icon: string;
   title: string;
   message: string;
 }
@@ -23,6 +25,7 @@ export function describeBonus(forecast: MonthForecast, format: Format): BonusDes
         : 'You have put money in.';
       return {
         tone: 'success',
+        icon: mdiStar,
         title: 'Bonus on track',
         message: `${reason} If you ${condition}, the bonus is yours.`,
       };
@@ -32,6 +35,7 @@ export function describeBonus(forecast: MonthForecast, format: Format): BonusDes
         possibleBonusMills > 0 ? `at least ${format.formatMoney(possibleBonusMills)} more` : 'it';
       return {
         tone: 'warning',
+        icon: mdiStarOutline,
         title: 'You can still earn the bonus',
         message: `Put some money in and ${condition}, and you get ${reward}.`,
       };
@@ -39,6 +43,7 @@ export function describeBonus(forecast: MonthForecast, format: Format): BonusDes
     case 'WITHDRAWAL':
       return {
         tone: 'neutral',
+        icon: mdiStarOffOutline,
         title: 'Try for the bonus next month',
         message: describeMissedBonus(findForfeitingWithdrawal(ledger, month), format),
       };

@@ -1,5 +1,5 @@
 import type { Mills } from '@bank/domain/money/mills';
-import { DEFAULT_SCENARIO, getScenarioBaseline } from '@bank/domain/simulator/scenario';
+import { getInitialScenario, getScenarioBaseline } from '@bank/domain/simulator/scenario';
 import { projectWhatIf } from '@bank/domain/simulator/whatIf';
 import { useMemo, useState } from 'react';
 import { useBank, useToday } from '../../state/bankHooks';
@@ -11,10 +11,10 @@ const GUESS_MONTH_COUNTS = [36, 60, 120, 180, 240] as const;
 export function useWhatIf(childId: string, startsWithGuess: boolean) {
   const bank = useBank();
   const today = useToday();
-  const [scenario, setScenario] = useState(DEFAULT_SCENARIO);
+  const baseline = useMemo(() => getScenarioBaseline(bank, childId, today), [bank, childId, today]);
+  const [scenario, setScenario] = useState(() => getInitialScenario(baseline));
   const [guessStage, setGuessStage] = useState<GuessStage>(startsWithGuess ? 'guessing' : 'none');
   const [guessMills, setGuessMills] = useState<Mills | null>(null);
-  const baseline = useMemo(() => getScenarioBaseline(bank, childId, today), [bank, childId, today]);
   const whatIf = useMemo(() => projectWhatIf(baseline, scenario), [baseline, scenario]);
 
   /** Changes the horizon, because the answer for the current one is already on screen. */

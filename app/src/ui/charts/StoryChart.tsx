@@ -2,6 +2,7 @@ import { stackStory, STORY_LAYER_NAMES, type StoryPoint } from '@bank/domain/sim
 import { useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import { useFormat } from '../FormatContext';
+import { mixColours } from '../theme/colour';
 import { useAppTheme } from '../theme/theme';
 import { ChartCursor } from './ChartCursor';
 import { ChartHeadline } from './ChartHeadline';
@@ -11,13 +12,19 @@ import { HatchedArea } from './HatchedArea';
 import { MoneyChart } from './MoneyChart';
 import { useSelectedIndex } from './useSelectedIndex';
 
+const DARK_SURFACE_WEIGHT = 0.3;
+
 /** The balance over time, stacked in its three layers. The last of `points` is today's. */
 export function StoryChart({ points }: { points: readonly StoryPoint[] }) {
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const { formatDay } = useFormat();
   const days = useMemo(() => points.map((point) => point.day), [points]);
   const [index, setIndex] = useSelectedIndex(days);
 
+  // In the dark theme, a yellow child's strong tone is too close to the colour of interest.
+  const putInColour = dark
+    ? mixColours(colors.primary, colors.surface, DARK_SURFACE_WEIGHT)
+    : colors.primary;
   const edges = stackStory(points);
   const balanceMills = edges.compound[index] ?? 0;
   const isToday = index === days.length - 1;
@@ -36,7 +43,7 @@ export function StoryChart({ points }: { points: readonly StoryPoint[] }) {
     },
     {
       name: STORY_LAYER_NAMES.putIn,
-      colour: colors.primary,
+      colour: putInColour,
       pattern: 'filled',
       values: edges.putIn,
     },
@@ -59,7 +66,7 @@ export function StoryChart({ points }: { points: readonly StoryPoint[] }) {
       >
         {(layout) => (
           <>
-            <Path d={layout.getAreaPath(edges.putIn)} fill={colors.primary} />
+            <Path d={layout.getAreaPath(edges.putIn)} fill={putInColour} />
             <Path d={layout.getAreaPath(edges.interest, edges.putIn)} fill={colors.sun} />
             <HatchedArea
               path={layout.getAreaPath(edges.compound, edges.interest)}

@@ -14,7 +14,7 @@ import { SeriesLine } from './SeriesLine';
 import { useSelectedIndex } from './useSelectedIndex';
 import { useWhatIfSeries } from './useWhatIfSeries';
 
-const INTEREST_AREA_OPACITY = 0.45;
+const INTEREST_AREA_OPACITY = 0.35;
 
 export function WhatIfChart({ whatIf, guessMills }: { whatIf: WhatIf; guessMills?: Mills }) {
   const { colors } = useAppTheme();
