@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { FamilyQueue } from './bank/createFamilyQueue';
 import type { Clock } from './clock';
 import type { Db } from './database/Tables';
 import type { ServerLimits } from './limits';
@@ -13,6 +14,7 @@ export interface ServerContext {
   codeSender: CodeSender;
   accessTokens: AccessTokens;
   liveUpdates: LiveUpdates;
+  enqueueForFamily: FamilyQueue;
   limits: ServerLimits;
   log: FastifyBaseLogger;
   /** Returns a keyed hash, so that a copy of the database alone cannot confirm a guess of `text`. */

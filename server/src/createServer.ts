@@ -4,6 +4,7 @@ import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import fastify, { type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { createFamilyQueue } from './bank/createFamilyQueue';
 import type { Clock } from './clock';
 import type { Database } from './database/createDatabase';
 import { handleError } from './http/handleError';
@@ -56,6 +57,7 @@ async function createContext(
     codeSender: options.codeSender,
     accessTokens: await createAccessTokens(options.jwtSecret),
     liveUpdates: startLiveUpdates(options.database, server.log),
+    enqueueForFamily: createFamilyQueue(),
     limits,
     log: server.log,
     hashSecret: (text) => createHmac('sha256', hashKey).update(text).digest('base64url'),

@@ -8,6 +8,8 @@ import {
   pushChanges,
 } from '../../test/support/changes';
 import { runConcurrently } from '../../test/support/runConcurrently';
+import { waitUntil } from '../../test/support/waitUntil';
+import { lockFamily } from '../src/bank/withFamilyLock';
 import { setUpTestServer } from './support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -164,6 +166,24 @@ describe('stored rows that a rule reads', () => {
     expect(listReasons(response)).toEqual(['LIMIT_REACHED']);
     expect(await pullBalance(family, accountId)).toBe(200);
   });
+});
+
+test('writes that wait for a locked family do not block another family', async () => {
+  const other = await server.createFamily();
+  const enqueueForFamily = jest.spyOn(server.context, 'enqueueForFamily');
+  const transaction = await server.context.db.startTransaction().execute();
+  await lockFamily(transaction, family.id);
+  const waitingWrites = runConcurrently(20, () =>
+    pushChanges(family, buildLodgement(accountId, 1)),
+  );
+  await waitUntil(() => enqueueForFamily.mock.calls.length === 20);
+
+  await other.addChild('Ben');
+
+  expect(await pullBalance(family, accountId)).toBe(0);
+  await transaction.commit().execute();
+  await waitingWrites;
+  expect(await pullBalance(family, accountId)).toBe(20);
 });
 
 test("another family's use of the same row id and changeId changes only its own rows", async () => {

@@ -1,4 +1,4 @@
-import { mergeRows, type RowOf, type Rows, type TableName } from '@bank/domain/bank/tables';
+import { mergeRows, type Rows, type TableName } from '@bank/domain/bank/tables';
 import { type BindValue, createParameters, executeSql } from '../database/executeSql';
 import type { Db } from '../database/Tables';
 import { TABLE_SQL } from './tableSql';

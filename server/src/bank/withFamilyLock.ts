@@ -49,10 +49,12 @@ export async function withFamilyLock<Result>(
   familyId: string,
   work: (family: LockedFamily) => Promise<Result>,
 ): Promise<Result> {
-  const { result, hasWrittenRows } = await context.db.transaction().execute(async (db) => {
-    const family = await lockFamily(db, familyId);
-    return { result: await work(family), hasWrittenRows: family.hasWrittenRows() };
-  });
+  const { result, hasWrittenRows } = await context.enqueueForFamily(familyId, () =>
+    context.db.transaction().execute(async (db) => {
+      const family = await lockFamily(db, familyId);
+      return { result: await work(family), hasWrittenRows: family.hasWrittenRows() };
+    }),
+  );
   if (hasWrittenRows) context.liveUpdates.nudgeFamily(familyId);
   return result;
 }

@@ -5,6 +5,7 @@ import { z } from 'zod';
 const ISSUER = 'family-bank';
 const AUDIENCE = 'family-bank-app';
 const ALGORITHM = 'HS256';
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 
 /** `sub` is the user's id, or the child's id on a child's device. `sid` is the session's id. */
 const claimsSchema = z.object({ sub: z.guid(), sid: z.guid() });
@@ -25,6 +26,17 @@ export async function createAccessTokens(secret: string): Promise<AccessTokens> 
     false,
     ['sign', 'verify'],
   );
+  // WebCrypto verifies on another thread, which is a large part of a small request's cost.
+  const claimsByToken = new Map<string, TokenClaims>();
+
+  async function verifyAndCacheToken(token: string): Promise<TokenClaims | null> {
+    const options = { issuer: ISSUER, audience: AUDIENCE, algorithms: [ALGORITHM] };
+    const { payload } = await jwtVerify(token, key, options);
+    const claims = claimsSchema.safeParse(payload).data ?? null;
+    if (claimsByToken.size >= MAX_CACHED_TOKEN_COUNT) claimsByToken.clear();
+    if (claims && payload.exp === undefined) claimsByToken.set(token, claims);
+    return claims;
+  }
 
   return {
     signToken: (claims) =>
@@ -37,9 +49,7 @@ export async function createAccessTokens(secret: string): Promise<AccessTokens> 
 
     async verifyToken(token) {
       try {
-        const options = { issuer: ISSUER, audience: AUDIENCE, algorithms: [ALGORITHM] };
-        const { payload } = await jwtVerify(token, key, options);
-        return claimsSchema.safeParse(payload).data ?? null;
+        return claimsByToken.get(token) ?? (await verifyAndCacheToken(token));
       } catch (error) {
         if (error instanceof errors.JOSEError) return null;
         throw error;

@@ -1,0 +1,39 @@
+import { getDependentScope, getDirectScope } from '@bank/domain/changes/scope';
+import { buildLodgement, pushChanges } from '../../test/support/changes';
+import { loadReceipts } from '../src/bank/receipts';
+import { withFamilyLock } from '../src/bank/withFamilyLock';
+import { executeSql } from '../src/database/executeSql';
+import { setUpTestServer } from './support/setUpTestServer';
+
+const server = setUpTestServer();
+
+/** Returns how many table rows and index entries this connection has scanned. */
+async function countScannedTuples(db) {
+  const statement = `
+    select sum(pg_stat_get_xact_tuples_returned(oid)) as count
+    from pg_class where relnamespace = 'public'::regnamespace`;
+  const [{ count }] = await executeSql(db, statement, []);
+  return count;
+}
+
+test("the reads for a new entry do not scan the family's history", async () => {
+  const client = await server.createFamily();
+  const { savingsAccountId } = await client.addChild('Ava');
+  await pushChanges(
+    client,
+    ...Array.from({ length: 500 }, () => buildLodgement(savingsAccountId, 1)),
+  );
+  const [{ id: actorId }] = await client.pullRows('members');
+  const change = buildLodgement(savingsAccountId, 1, { date: '2024-06-15' });
+
+  const scannedCount = await withFamilyLock(server.context, client.id, async (family) => {
+    const countBefore = await countScannedTuples(family.db);
+    await loadReceipts(family, { actorId, kind: 'CHANGE' }, [change.changeId]);
+    const bank = await family.loadBank(getDirectScope([change]));
+    await family.loadBank(getDependentScope(bank, [change], server.clock.now().getTime()), bank);
+    return (await countScannedTuples(family.db)) - countBefore;
+  });
+
+  expect(scannedCount).toBeGreaterThan(0);
+  expect(scannedCount).toBeLessThan(20);
+});
