@@ -83,3 +83,24 @@ test('Add child refuses a taken name, a long name and a thirteenth child', async
   await getButton(page, 'Add child').click();
   await expect(getText(page, 'A family can have up to 12 children')).toBeVisible();
 });
+
+test("the calendar opens at a typed date, and gives the same day in the device's own zone", async ({
+  family,
+  openDevice,
+}) => {
+  await family.addChild('Ava');
+  const page = await openDevice({
+    email: family.email,
+    locale: 'en-US',
+    timezoneId: 'Pacific/Kiritimati',
+  });
+  await getButton(page, 'Lodge for Ava').click();
+
+  await getField(page, 'Date').fill('5/4/2024');
+  await expect(getField(page, 'Date')).toHaveAccessibleDescription('Saturday 4 May 2024');
+  await getButton(page, 'Open calendar').click();
+  // The library numbers months from 0.
+  await page.getByTestId('react-native-paper-dates-day-2024-4-17').click();
+
+  await expect(getField(page, 'Date')).toHaveValue('17 May 2024');
+});

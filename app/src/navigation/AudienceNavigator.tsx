@@ -17,7 +17,7 @@ const Stack = createNativeStackNavigator();
 
 const screenOptions = {
   headerShown: false,
-  // From iOS 26 a swipe anywhere goes back by default, which would take drags from charts and sliders.
+  // From iOS 26 any swipe goes back by default, which would capture drags on charts and sliders.
   fullScreenGestureEnabled: false,
 };
 
@@ -26,7 +26,7 @@ interface AudienceNavigatorProps {
   reloadApp?: () => void;
 }
 
-/** A stack of the routes of one audience. It is memoised because its parent renders on every save. */
+/** One audience's stack of routes. Memoised, because its parent renders on every save. */
 export const AudienceNavigator = memo(function AudienceNavigator({
   audience,
   reloadApp,

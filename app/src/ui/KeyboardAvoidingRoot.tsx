@@ -16,6 +16,7 @@ export function KeyboardAvoidingRoot({ children }: { children: ReactNode }) {
       behavior="padding"
       // Screens add the bottom inset, which the keyboard covers.
       keyboardVerticalOffset={-insets.bottom}
+      testID="keyboard-avoiding-root"
       style={{ flex: 1, backgroundColor: colors.background }}
     >
       {children}

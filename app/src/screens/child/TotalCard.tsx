@@ -20,8 +20,10 @@ export function TotalCard({ childId }: { childId: string }) {
       </View>
       <View style={styles.interest}>
         <Icon path={mdiWhiteBalanceSunny} size={20} color={colors.interest} />
-        <AppText style={styles.interestLabel}>Interest earned to date</AppText>
-        <AmountText mills={getInterestEarnedMills(bank, childId)} tone="interest" />
+        <View style={styles.interestText}>
+          <AppText style={styles.interestLabel}>Interest earned to date</AppText>
+          <AmountText mills={getInterestEarnedMills(bank, childId)} tone="interest" />
+        </View>
       </View>
     </LeafCard>
   );
@@ -29,6 +31,7 @@ export function TotalCard({ childId }: { childId: string }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xl, gap: spacing.md },
-  interest: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  interest: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  interestText: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   interestLabel: { flexShrink: 1 },
 });

@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg,
+    paddingBottom: spacing.sm,
   },
   text: {
     flex: 1,
@@ -103,5 +104,5 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   amounts: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
-  actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  actions: { padding: spacing.lg, paddingTop: spacing.sm },
 });
