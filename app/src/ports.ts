@@ -1,4 +1,4 @@
-import type { AxiosAdapter } from 'axios';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
 export type Unsubscribe = () => void;
 
@@ -88,7 +88,7 @@ export interface Ports {
   foreground: Signal;
   clock: Clock;
   createId: () => string;
-  httpAdapter: AxiosAdapter;
+  sendHttpRequest: (config: AxiosRequestConfig & { signal: AbortSignal }) => Promise<AxiosResponse>;
   openSocket: (url: string, handlers: SocketHandlers) => Socket;
   files: Files;
   device: DeviceInfo;

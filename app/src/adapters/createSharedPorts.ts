@@ -1,7 +1,6 @@
 import { isTimeZone } from '@bank/domain/calendar/timeZone';
 import { isCurrency } from '@bank/domain/money/currencies';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import axios from 'axios';
 import { getCurrencies, getLocales, getTimeZone } from 'react-native-localize';
 import { v7 as createUuid } from 'uuid';
 import type { Clock, DeviceInfo, Socket, SocketHandlers } from '../ports';
@@ -48,7 +47,6 @@ export function createSharedPorts(deviceName: string) {
     storage: createAsyncStorage('children-savings'),
     clock: systemClock,
     createId: () => createUuid(),
-    httpAdapter: axios.getAdapter('xhr'),
     openSocket,
     device: readDeviceInfo(deviceName),
   };

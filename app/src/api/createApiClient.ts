@@ -1,5 +1,5 @@
 import { errorResponseSchema } from '@bank/domain/protocol/errors';
-import axios, { type AxiosResponse } from 'axios';
+import type { AxiosResponse } from 'axios';
 import type * as z from 'zod';
 import { parseJson } from '../parseJson';
 import type { Ports } from '../ports';
@@ -36,17 +36,11 @@ function readResponse<Result>({ status, data }: AxiosResponse, schema: z.ZodType
 }
 
 export function createApiClient(
-  { httpAdapter, clock, connectivity }: Ports,
+  { sendHttpRequest, clock, connectivity }: Ports,
   serverUrl: string,
   accessToken?: string,
 ): ApiClient {
-  const http = axios.create({
-    adapter: httpAdapter,
-    baseURL: serverUrl,
-    allowAbsoluteUrls: false,
-    headers: accessToken === undefined ? {} : { Authorization: `Bearer ${accessToken}` },
-    validateStatus: null,
-  });
+  const authorization = accessToken === undefined ? {} : { Authorization: `Bearer ${accessToken}` };
 
   return {
     async request({ path, query, body, schema, timeoutMs = DEFAULT_TIMEOUT_MS, ...options }) {
@@ -54,14 +48,16 @@ export function createApiClient(
       const cancelTimeout = clock.setTimer(() => controller.abort(), timeoutMs);
       const config = {
         ...options,
-        url: path,
+        url: serverUrl + path,
+        headers: { ...options.headers, ...authorization },
+        validateStatus: null,
         params: query,
         data: body,
         signal: controller.signal,
       };
       let response: AxiosResponse;
       try {
-        response = await http.request(config);
+        response = await sendHttpRequest(config);
       } catch {
         throw new ApiError((await connectivity.hasNetwork()) ? 'unreachable' : 'offline');
       } finally {

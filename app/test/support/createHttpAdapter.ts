@@ -27,7 +27,7 @@ export function createHttpAdapter(handleRequest: HttpHandler): AxiosAdapter {
       config.signal?.addEventListener?.('abort', () => reject(new Error('Request aborted')));
       handleRequest({
         method: String(config.method).toUpperCase(),
-        path: String(config.url),
+        path: new URL(String(config.url)).pathname,
         query: config.params ?? {},
         headers: config.headers.toJSON(true) as Record<string, string>,
         body: config.data,

@@ -1,4 +1,5 @@
 import { LIVE_NUDGE } from '@bank/domain/protocol/live';
+import axios from 'axios';
 import { v7 as createUuid } from 'uuid';
 import type { DeviceInfo, Ports, Signal, SocketHandlers } from '../../src/ports';
 import { createEmitter } from './createEmitter';
@@ -57,7 +58,8 @@ export function createTestDevice(backend: DeviceBackend, options: TestDeviceOpti
       foreground: device.foreground,
       clock: device.clock,
       createId,
-      httpAdapter: createHttpAdapter(sendRequest),
+      sendHttpRequest: (config) =>
+        axios.request({ ...config, adapter: createHttpAdapter(sendRequest) }),
       openSocket,
       files: device.files,
       device: {

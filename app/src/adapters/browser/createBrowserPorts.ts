@@ -1,3 +1,4 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type {
   Connectivity,
   Ports,
@@ -8,9 +9,9 @@ import type {
 } from '../../ports';
 import { createSharedPorts } from '../createSharedPorts';
 import { browserFiles } from './browserFiles';
+import { createLazyHttpSender } from './createLazyHttpSender';
 import { describeBrowser } from './describeBrowser';
 import { withPersistenceRequest } from './withPersistenceRequest';
-import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
 const TOKEN_KEY = 'token';
 
@@ -54,6 +55,7 @@ export function createBrowserPorts(): Ports {
   const sharedPorts = createSharedPorts(describeBrowser(navigator.userAgent));
   return {
     ...sharedPorts,
+    sendHttpRequest: createLazyHttpSender(),
     tokenStore: withPersistenceRequest(createTokenStore(sharedPorts.storage)),
     storageSignal: createStorageSignal(),
     connectivity,

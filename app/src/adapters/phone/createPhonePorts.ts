@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
 import { AppState, Platform } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import type {
@@ -62,6 +63,7 @@ function getDeviceName(): string {
 export function createPhonePorts(server: ServerPolicy): Ports {
   return {
     ...createSharedPorts(getDeviceName()),
+    sendHttpRequest: (config) => axios.request(config),
     tokenStore,
     storageSignal,
     foreground,
