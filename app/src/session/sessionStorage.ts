@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { parseJson } from '../parseJson';
 import type { Ports } from '../ports';
+import { ScopedStorage } from '../sync/ScopedStorage';
 import { COPY_PREFIX } from '../sync/segments';
 import { createSessionRecord, type SessionRecord, sessionRecordSchema } from './sessionRecord';
 
@@ -65,6 +66,6 @@ export async function clearUserData(
   await tokenStore.clear();
   const prefix =
     getUserPrefix(serverUrl, identity.actor.id) + (extent === 'copy' ? COPY_PREFIX : '');
-  const keys = await storage.getAllKeys();
-  await storage.removeMany(keys.filter((key) => key.startsWith(prefix)));
+  const scopedStorage = new ScopedStorage(storage, prefix);
+  await scopedStorage.removeMany(await scopedStorage.getAllKeys());
 }

@@ -1,4 +1,8 @@
 import type { KeyValueStorage } from '../ports';
+import { splitIntoBatches } from './splitIntoBatches';
+
+/** SQLite before 3.32 allows at most 999 parameters in a statement. */
+const KEYS_PER_CALL = 500;
 
 /** The keys under one prefix. After `close`, a late write cannot bring cleared data back. */
 export class ScopedStorage implements KeyValueStorage {
@@ -17,8 +21,9 @@ export class ScopedStorage implements KeyValueStorage {
   }
 
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
-    if (keys.length === 0) return {};
-    const values = await this.storage.getMany(keys.map((key) => this.prefix + key));
+    const values: Record<string, string | null> = {};
+    for (const batch of this.toPrefixedBatches(keys))
+      Object.assign(values, await this.storage.getMany(batch));
     return Object.fromEntries(keys.map((key) => [key, values[this.prefix + key] ?? null]));
   }
 
@@ -30,11 +35,16 @@ export class ScopedStorage implements KeyValueStorage {
 
   async removeMany(keys: string[]): Promise<void> {
     this.assertOpen();
-    if (keys.length > 0) await this.storage.removeMany(keys.map((key) => this.prefix + key));
+    for (const batch of this.toPrefixedBatches(keys)) await this.storage.removeMany(batch);
   }
 
   close(): void {
     this.isClosed = true;
+  }
+
+  private toPrefixedBatches(keys: string[]): string[][] {
+    const prefixedKeys = keys.map((key) => this.prefix + key);
+    return splitIntoBatches(prefixedKeys, KEYS_PER_CALL);
   }
 
   private assertOpen(): void {
