@@ -52,7 +52,7 @@ export function describeOutcome(
   };
 }
 
-export function formatProblem({ line, message }: ImportProblem): string {
+function formatProblem({ line, message }: ImportProblem): string {
   return line === null ? message : `Line ${line}: ${message}`;
 }
 

@@ -1,5 +1,5 @@
 import type { ImportProblem } from '../protocol/imports';
-import { isAmountCell, isBlankAmount } from './amountCells';
+import { isAmountCell, isBlankAmount, isNegativeCell } from './amountCells';
 import {
   AMOUNT_ROLES,
   type ColumnRole,
@@ -73,6 +73,10 @@ function getNamedRole(header: Cell, sample: readonly Cell[]): ColumnRole {
   return role;
 }
 
+function countDirections(roles: readonly ColumnRole[]): number {
+  return Number(roles.includes('moneyIn')) + Number(roles.includes('moneyOut'));
+}
+
 function isKindColumn(sample: readonly Cell[]): boolean {
   const hasWithdrawal = sample.some((cell) => findStatedKind(cell) === 'WITHDRAWAL');
   return hasWithdrawal && isMostly(sample, isTextCell);
@@ -97,7 +101,11 @@ function detectRoles(header: SheetRow | null, samples: readonly Cell[][]): Colum
   if (!roles.some(isAmountRole) && numberIndexes.length === 1) {
     assignMissing('amount', numberIndexes);
   }
-  if (roles.includes('amount')) assignMissing('kind', listUnassigned(isKindColumn));
+  const amountIndex = roles.indexOf('amount');
+  // Beside money in and money out, an amount column holds their difference.
+  if (amountIndex !== -1 && countDirections(roles) === 2) roles[amountIndex] = 'ignore';
+  const isUnsigned = roles.includes('amount') && !samples[amountIndex]?.some(isNegativeCell);
+  if (isUnsigned) assignMissing('kind', listUnassigned(isKindColumn));
   const textIndexes = listUnassigned((sample) => isMostly(sample, isTextCell));
   assignMissing('note', textIndexes);
   return roles;
@@ -117,10 +125,10 @@ export function findTable(
   return { header, rows, roles: detectRoles(header, samples) };
 }
 
-/** With only one direction recognised, an unrecognised numeric column may hold the other. */
+/** With only one direction recognised, any other numeric column may hold the opposite one. */
 function mayMissAmounts({ rows, roles }: Table): boolean {
-  const hasBothDirections = roles.includes('moneyIn') && roles.includes('moneyOut');
-  if (hasBothDirections || roles.includes('amount') || roles.includes('balance')) return false;
+  if (countDirections(roles) !== 1 || roles.includes('balance')) return false;
+  if (roles.includes('amount')) return true;
   return roles.some(
     (role, index) => role === 'ignore' && isMostly(sampleColumn(rows, index), isNumberCell),
   );
@@ -136,7 +144,9 @@ export function checkRoles(table: Table, areRolesDetected: boolean): ImportProbl
   );
   if (repeated) return createProblem(`Only one column can hold the ${repeated}`);
   if (areRolesDetected && mayMissAmounts(table)) {
-    return createProblem('A column of numbers was not recognised. Choose what it holds');
+    return createProblem(
+      'It is not clear which columns are money in and money out. Choose what each holds',
+    );
   }
   return null;
 }

@@ -73,7 +73,8 @@ export function getSignedAmount(
   convention: KindConvention,
 ): Mills {
   if (role === 'moneyOut') return convention.isMoneyOutNegative ? mills : -mills;
-  return role === 'amount' && stated === 'WITHDRAWAL' ? -Math.abs(mills) : mills;
+  const isUnsigned = role === 'amount' && convention.requiresKind;
+  return isUnsigned && stated === 'WITHDRAWAL' ? -mills : mills;
 }
 
 /** `amount` is already signed. */

@@ -101,11 +101,11 @@ function checkKind(row: SheetRow, figures: RowFigures, context: RowContext): Imp
     if (cell === '') return { line, message: 'Nothing says whether this is money in or out' };
     return { line, message: `Is "${getExcerpt(cell)}" money in or out?`, option: 'outKinds' };
   }
-  const isMoneyIn = stated === 'LODGEMENT' || stated === 'INTEREST' || stated === 'BONUS';
-  if (isMoneyIn && figures.amounts.some(({ role, mills }) => role === 'amount' && mills < 0)) {
-    return { line, message: `"${getExcerpt(cell)}" is money in, but the amount is negative` };
-  }
-  return null;
+  const amount = figures.amounts.find(({ role }) => role === 'amount');
+  if (!amount || !stated || stated === 'TRANSFER') return null;
+  const isNegative = amount.mills < 0;
+  if (isNegative === (stated === 'WITHDRAWAL')) return null;
+  return { line, message: `"${getExcerpt(cell)}" does not agree with the sign of the amount` };
 }
 
 function checkAmount({ line, kind, mills }: FileEntry): ImportProblem | null {

@@ -7,6 +7,10 @@ const NON_LATIN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
 const CURRENCY_SIGN = /^([a-z]{0,3}[$£¥]|[¤֏؋৳฿៛\u20A0-\u20C1﷼￥￦円元원])$/;
 const CURRENCY_WORD = /^(kr|zł|kč|ft|lei|лв|r|rs|rm|rp|fr|tl|(euro|dollar|pound)s?)$/;
 const AMOUNT_PARTS = /^([^\d.,]*)([\d.,](?:[\d.,\s'’]*[\d.,])?)([^\d.,]*)$/;
+// Other apps' exports put an apostrophe before a minus, so that no spreadsheet runs it.
+const TEXT_GUARD = /^'/;
+const CREDIT_SUFFIX = /([\d\s])cr$/;
+const DEBIT_SUFFIX = /([\d\s])dr$/;
 const VALID_SIGNS = ['', '+', '-', '()'];
 
 function normaliseCharacters(text: string): string {
@@ -20,7 +24,10 @@ function normaliseCharacters(text: string): string {
     .replace(MINUS_SIGNS, '-')
     .replace(/\b(kr|rs|fr)\./, '$1')
     .replace(/(\d)[.,]-/, '$1')
-    .trim();
+    .trim()
+    .replace(TEXT_GUARD, '')
+    .replace(CREDIT_SUFFIX, '$1')
+    .replace(DEBIT_SUFFIX, '$1-');
 }
 
 function isCurrencyAffix(affix: string): boolean {

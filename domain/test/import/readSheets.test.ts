@@ -24,6 +24,9 @@ describe('layouts that give the same two entries', () => {
       'a kind column': ['Date|Type|Amount', '2024-03-02|Deposit|1020', '2024-03-20|DEBIT|3.25'],
       'an unnamed kind column': ['2024-03-02|in|1020', '2024-03-20|out|3.25'],
       'categories as kinds': ['Date|Type|Amount', '2024-03-02|Gift|1020', '2024-03-20|Toy|-3.25'],
+      'a net column': ['Date|In|Out|Net', '2024-03-02|1020||1020', '2024-03-20||3.25|-3.25'],
+      'CR and DR': ['Date|Amount', '2024-03-02|1,020.00 CR', '2024-03-20|3.25DR'],
+      'a guarded minus': ['Date|Amount', '2024-03-02|1020 IDR', "2024-03-20|'-3.25"],
       'serial dates': ['Date|Amount', '45353|1020', '45371|-3.25'],
       'scientific notation': ['Date|Amount', '2024-03-02|1.02E+03', '2024-03-20|-3.25E+00'],
       'full-width digits': ['Date|Amount', '2024-03-02|１０２０．００', '2024-03-20|-3.25'],
@@ -129,6 +132,11 @@ describe('bad rows', () => {
   ])('%j is refused with its line and cause', (row, cause) => {
     const { problems } = readLines(['Date|Amount|Note', '2024-03-01|1.50|Gift', row]);
     expect(problems).toMatchObject([{ line: 3, message: expect.stringContaining(cause) }]);
+  });
+
+  test.each(['5|Purchase', '-5|Deposit'])('"%s" contradicts itself in a signed file', (cells) => {
+    const { problems } = readLines(['Date|Amount|Type', '2024-03-01|-1|', `2024-03-02|${cells}`]);
+    expect(problems).toMatchObject([{ line: 3, message: expect.stringContaining('sign') }]);
   });
 
   test('a bad first row of a file without a header is not taken for the header', () => {

@@ -65,11 +65,14 @@ function measureSheet(xml: string): { rowCount: number; columnCount: number } {
 export function unpackWorkbook(bytes: Buffer): Record<string, Buffer> {
   const parts = inflateXmlParts(bytes);
   let cellCount = 0;
-  for (const content of parts.values()) {
+  for (const [path, content] of parts) {
     if (!content.includes('sheetData')) continue;
-    const size = measureSheet(content.toString('latin1'));
+    const xml = content.toString('latin1');
+    const size = measureSheet(xml);
     cellCount += size.rowCount * size.columnCount;
     checkSheetSize({ ...size, cellCount });
+    // The reader drops error cells such as #REF!. As text cells they are reported with their line.
+    parts.set(path, Buffer.from(xml.replaceAll(' t="e"', ' t="str"'), 'latin1'));
   }
   return Object.fromEntries(parts);
 }

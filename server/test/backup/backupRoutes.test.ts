@@ -1,14 +1,13 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { TABLE_NAMES } from '@bank/domain/bank/tables';
 import { uploadFile } from '../../../dev/api/uploadFile';
-import { startTestServer, type TestServer } from '../support/startTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let family;
 let backup: Buffer;
 
 beforeAll(async () => {
-  server = await startTestServer();
   family = await server.createFamily();
   const { id: childId, savingsAccountId } = await family.addChild('Ava');
   // More rows than one page of a backup holds.
@@ -22,8 +21,6 @@ beforeAll(async () => {
   await family.runInterest([savingsAccountId], '2024-02');
   backup = Buffer.from(await (await family.request('GET', '/backup')).arrayBuffer());
 });
-
-afterAll(() => server.stop());
 
 const pullBank = (client) => client.requestJson('GET', '/sync');
 

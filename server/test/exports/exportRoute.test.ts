@@ -2,15 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@bank/domain/calendar/day';
 import fc from 'fast-check';
 import { uploadFile } from '../../../dev/api/uploadFile';
-import { startTestServer, type TestServer } from '../support/startTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterAll(() => server.stop());
+const server = setUpTestServer();
 
 async function exportCsv(client, query = '') {
   const response = await client.request('GET', `/export.csv${query}`);

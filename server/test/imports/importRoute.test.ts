@@ -1,18 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { uploadFile } from '../../../dev/api/uploadFile';
-import { startTestServer, type TestServer } from '../support/startTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const CSV = 'Date,Amount,Note\n2024-03-02,120,Gift\n2024-03-20,-3.25,Kite\n';
 
-let server: TestServer;
+const server = setUpTestServer();
 let family;
 let accountId: string;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterAll(() => server.stop());
 
 beforeEach(async () => {
   family = await server.createFamily();

@@ -29,6 +29,13 @@ async function createWorkbook() {
   return Buffer.from(await blob.arrayBuffer());
 }
 
+async function alterWorkbook(pattern, replacement) {
+  const parts = unzipSync(await createWorkbook());
+  const path = 'xl/worksheets/sheet2.xml';
+  parts[path] = strToU8(strFromU8(parts[path]).replace(pattern, replacement));
+  return zipSync(parts);
+}
+
 describe('text files', () => {
   test.each(
     Object.entries({
@@ -86,9 +93,13 @@ describe('workbooks', () => {
   });
 
   test('refuses a small workbook with a far-off cell', async () => {
-    const parts = unzipSync(await createWorkbook());
-    const path = 'xl/worksheets/sheet2.xml';
-    parts[path] = strToU8(strFromU8(parts[path]).replace('r="C3"', 'r="XFD3"'));
-    await expect(readFile(zipSync(parts))).rejects.toThrow('too many columns');
+    const workbook = await alterWorkbook('r="C3"', 'r="XFD3"');
+    await expect(readFile(workbook)).rejects.toThrow('too many columns');
+  });
+
+  test('names a formula error in an amount', async () => {
+    const workbook = await alterWorkbook(/r="C3".*?<\/v>/, 'r="C3" t="e"><v>#REF!</v>');
+    const { problems } = await readFile(workbook);
+    expect(problems).toMatchObject([{ line: 3, message: expect.stringContaining('#REF!') }]);
   });
 });
