@@ -1,6 +1,8 @@
 import type { ApiClient } from '../../../dev/api/apiClient';
 import type { FamilyClient } from '../../../dev/api/familyClient';
 import { joinFamily, pairChildDevice } from '../../../dev/api/familyMembers';
+import { TABLE_SQL } from '../../src/bank/tableSql';
+import { executeSql } from '../../src/database/executeSql';
 import type { TestServer } from '../support/startTestServer';
 
 export const CLOSED_MONTH = '2024-04';
@@ -97,9 +99,16 @@ export async function createAccessFixture(server: TestServer) {
   };
 }
 
-/** Returns all that the owner can read, for comparing the family before and after a request. */
-export async function readFamilyState({ clients: { owner } }: AccessFixture) {
-  return Promise.all(
-    ['/sync', '/invitations', '/devices'].map((path) => owner.requestJson('GET', path)),
-  );
+const FAMILY_STATE_SQL = [
+  ...Object.values(TABLE_SQL).map(({ name }) => `${name} t where family_id = $1`),
+  'invitations t where family_id = $1',
+  'pairings t where family_id = $1',
+  'sessions t where family_id = $1 or user_id in (select id from members where family_id = $1)',
+]
+  .map((source) => `select t::text as row from ${source}`)
+  .join(' union all ');
+
+/** Returns the family's stored rows, for comparing them before and after a request. */
+export function readFamilyState(server: TestServer, { familyId }: AccessFixture) {
+  return executeSql(server.context.db, `${FAMILY_STATE_SQL} order by 1`, [familyId]);
 }

@@ -3,7 +3,7 @@ import { gunzipSync } from 'node:zlib';
 import { LIVE_NUDGE, LIVE_UNAUTHORIZED_CODE } from '@bank/domain/protocol/live';
 import { type ApiClient, createApiClient } from '../../../dev/api/apiClient';
 import { openLiveSocket } from '../support/openLiveSocket';
-import { startTestServer, type TestServer } from '../support/startTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 import {
   type AccessFixture,
   createAccessFixture,
@@ -14,7 +14,7 @@ import { INVALID_TOKENS, resignToken } from './invalidTokens';
 import { PUBLIC_ROUTE_STATUSES, type Role, ROLES, ROUTE_CASES, SOCKET_ROUTE } from './routeCases';
 
 const registeredRoutes = new Set<string>();
-let server: TestServer;
+const server = setUpTestServer();
 let sharedFixture: AccessFixture;
 
 function recordRoutes({ fastify }) {
@@ -24,14 +24,12 @@ function recordRoutes({ fastify }) {
   });
 }
 
+subscribe('fastify.initialization', recordRoutes);
+
 beforeAll(async () => {
-  subscribe('fastify.initialization', recordRoutes);
-  server = await startTestServer();
   unsubscribe('fastify.initialization', recordRoutes);
   sharedFixture = await createAccessFixture(server);
 });
-
-afterAll(() => server.stop());
 
 function createTokenClient(token: string | null): ApiClient {
   return createApiClient(server.url, token === null ? {} : { Authorization: `Bearer ${token}` });
@@ -106,11 +104,11 @@ test.each(ROLE_CASES.filter((roleCase) => !isGranted(roleCase)))(
   '$title gives $role status $status, and neither reveals nor changes the family',
   async (roleCase) => {
     const fixture = await getFixture(roleCase);
-    const stateBefore = await readFamilyState(fixture);
+    const stateBefore = await readFamilyState(server, fixture);
     const response = await callRoute(fixture.clients[roleCase.role], roleCase, fixture);
     expect(response).toMatchObject({ status: roleCase.status });
     expect(response.text).not.toMatch(getSecretPattern(roleCase.role, fixture));
-    expect(await readFamilyState(fixture)).toEqual(stateBefore);
+    expect(await readFamilyState(server, fixture)).toEqual(stateBefore);
   },
 );
 

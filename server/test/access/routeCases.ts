@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { buildChange } from '../../../test/support/changes';
 import {
   type AccessFixture,
   CLOSED_MONTH,
@@ -41,11 +41,6 @@ interface RouteCase {
   isDestructive?: boolean;
 }
 
-export function createChange(table: string, row: object) {
-  const updatedAt = new Date().toISOString();
-  return { changeId: randomUUID(), table, row: { id: randomUUID(), updatedAt, ...row } };
-}
-
 function createInterestRequest(month: string) {
   return ({ ava }: AccessFixture) => ({ body: { accountIds: [ava.savingsAccountId], month } });
 }
@@ -81,7 +76,7 @@ export const ROUTE_CASES: RouteCase[] = [
     statuses: [200, 200, 403, 401, 404, 403],
     createRequest: ({ ava }) => ({
       body: {
-        change: createChange('transactions', { id: ava.closedTransactionId, amountMinor: 9000 }),
+        change: buildChange('transactions', { id: ava.closedTransactionId, amountMinor: 9000 }),
       },
     }),
   },

@@ -1,28 +1,18 @@
 import { TABLE_NAMES } from '@bank/domain/bank/tables';
-import { startTestServer, type TestServer } from '../support/startTestServer';
+import { buildChange, pushChanges } from '../../../test/support/changes';
+import { setUpTestServer } from '../support/setUpTestServer';
 import { type AccessFixture, createAccessFixture, readFamilyState } from './createAccessFixture';
-import { createChange } from './routeCases';
 import { getRowId, TABLE_CASES } from './tableCases';
 
 const PARENT_ROLES = ['owner', 'secondParent'];
 const CASES = Object.entries(TABLE_CASES);
 const CREATABLE_CASES = CASES.filter(([, { createRow }]) => createRow);
 
-let server: TestServer;
+const server = setUpTestServer();
 let fixture: AccessFixture;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-
-afterAll(() => server.stop());
 
 async function resetFixture() {
   fixture = await createAccessFixture(server);
-}
-
-function pushChanges(role: string, upserts: object[]) {
-  return fixture.clients[role].requestJson('POST', '/sync', { upserts });
 }
 
 /** An update and a delete of Ava's row and of Ben's, and a new row for each of `createFor`. */
@@ -34,7 +24,7 @@ function createAllWrites(table: string, createFor = [fixture.ava, fixture.ben]) 
     ...ids.map((id) => ({ id, deleted: true })),
     ...(createRow ? createFor.map(createRow) : []),
   ];
-  return rows.map((row) => createChange(table, row));
+  return rows.map((row) => buildChange(table, row));
 }
 
 test('the cases cover every synced table', () => {
@@ -65,13 +55,16 @@ describe.each(PARENT_ROLES)('%s', (role) => {
 
   test.each(CASES)('changes a row of %s only if listed as a writer', async (table, tableCase) => {
     const { patch, writers = PARENT_ROLES } = tableCase;
-    const change = createChange(table, { id: getRowId(fixture, table, fixture.ava), ...patch });
-    const { rejected } = await pushChanges(role, [change]);
+    const change = buildChange(table, { id: getRowId(fixture, table, fixture.ava), ...patch });
+    const { rejected } = await pushChanges(fixture.clients[role], change);
     expect(rejected).toHaveLength(writers.includes(role) ? 0 : 1);
   });
 
   test.each(CREATABLE_CASES)('creates a row of %s', async (table, { createRow }) => {
-    const { rejected } = await pushChanges(role, [createChange(table, createRow(fixture.ava))]);
+    const { rejected } = await pushChanges(
+      fixture.clients[role],
+      buildChange(table, createRow(fixture.ava)),
+    );
     expect(rejected).toEqual([]);
   });
 });
@@ -83,33 +76,36 @@ describe('childDevice', () => {
     'gets FORBIDDEN for writes to %s, but for its own new request',
     async (table) => {
       const changes = createAllWrites(table, table === 'requests' ? [fixture.ben] : undefined);
-      const stateBefore = await readFamilyState(fixture);
-      const { rejected } = await pushChanges('childDevice', changes);
+      const stateBefore = await readFamilyState(server, fixture);
+      const { rejected } = await pushChanges(fixture.clients.childDevice, ...changes);
       expect(rejected.map(({ reason }) => reason)).toEqual(changes.map(() => 'FORBIDDEN'));
-      expect(await readFamilyState(fixture)).toEqual(stateBefore);
+      expect(await readFamilyState(server, fixture)).toEqual(stateBefore);
     },
   );
 
   test('creates its own request', async () => {
-    const change = createChange('requests', TABLE_CASES.requests.createRow(fixture.ava));
-    const { accepted } = await pushChanges('childDevice', [change]);
+    const change = buildChange('requests', TABLE_CASES.requests.createRow(fixture.ava));
+    const { accepted } = await pushChanges(fixture.clients.childDevice, change);
     expect(accepted).toMatchObject([{ row: { status: 'WAITING' } }]);
   });
 
   test('cannot create a request that is already approved', async () => {
     const row = { ...TABLE_CASES.requests.createRow(fixture.ava), status: 'APPROVED' };
-    const { rejected } = await pushChanges('childDevice', [createChange('requests', row)]);
+    const { rejected } = await pushChanges(
+      fixture.clients.childDevice,
+      buildChange('requests', row),
+    );
     expect(rejected).toMatchObject([{ reason: 'FORBIDDEN' }]);
   });
 
   test.each(TABLE_NAMES.filter((table) => table !== 'families'))(
     'cannot read a hidden row of %s by repeating an accepted changeId',
     async (table) => {
-      const request = createChange('requests', TABLE_CASES.requests.createRow(fixture.ava));
-      await pushChanges('childDevice', [request]);
-      const probe = createChange(table, { id: getRowId(fixture, table, fixture.ben) });
+      const request = buildChange('requests', TABLE_CASES.requests.createRow(fixture.ava));
+      await pushChanges(fixture.clients.childDevice, request);
+      const probe = buildChange(table, { id: getRowId(fixture, table, fixture.ben) });
       const repeated = { ...probe, changeId: request.changeId };
-      const { accepted } = await pushChanges('childDevice', [repeated]);
+      const { accepted } = await pushChanges(fixture.clients.childDevice, repeated);
       expect(accepted).toMatchObject([{ row: null }]);
     },
   );
@@ -123,11 +119,11 @@ describe.each([
   beforeAll(resetFixture);
 
   test.each(TABLE_NAMES)("neither changes nor reads the family's %s by writing", async (table) => {
-    const stateBefore = await readFamilyState(fixture);
+    const stateBefore = await readFamilyState(server, fixture);
     const upserts = createAllWrites(table);
     const response = await fixture.clients[role].request('POST', '/sync', { upserts });
     expect(response.status).toBe(expectedStatus);
     expect(await response.text()).not.toMatch(/Ava|Ben|Maple|@/);
-    expect(await readFamilyState(fixture)).toEqual(stateBefore);
+    expect(await readFamilyState(server, fixture)).toEqual(stateBefore);
   });
 });

@@ -2,16 +2,12 @@ import { LIVE_UNAUTHORIZED_CODE } from '@bank/domain/protocol/live';
 import { issuePairingCode, joinFamily, pairChildDevice } from '../../../dev/api/familyMembers';
 import { DAY_MS } from '../../src/clock';
 import { openLiveSocket } from '../support/openLiveSocket';
-import { startTestServer, type TestServer } from '../support/startTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
-let server: TestServer;
+const server = setUpTestServer();
 let owner;
 let parent;
 let ava;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
 
 async function addParent() {
   const user = await server.signIn();
@@ -24,8 +20,6 @@ beforeEach(async () => {
   ava = await owner.addChild('Ava');
   parent = await addParent();
 });
-
-afterAll(() => server.stop());
 
 const removeMember = (client, userId) => client.request('DELETE', `/members/${userId}`);
 

@@ -1,18 +1,15 @@
 import { formatPairingCode, normalizePairingCode } from '@bank/domain/protocol/pairings';
 import { issuePairingCode } from '../../../dev/api/familyMembers';
+import { runConcurrently } from '../../../test/support/runConcurrently';
 import { MINUTE_MS } from '../../src/clock';
-import { startTestServer, type TestServer } from '../support/startTestServer';
+import { setUpTestServer } from '../support/setUpTestServer';
 
 const WRONG_CODE = '000000000000';
 
-let server: TestServer;
+const server = setUpTestServer({ logLevel: 'debug' });
 let family;
 let ava;
 let code: string;
-
-beforeAll(async () => {
-  server = await startTestServer({ logLevel: 'debug' });
-});
 
 beforeEach(async () => {
   family = await server.createFamily();
@@ -20,16 +17,12 @@ beforeEach(async () => {
   code = await issuePairingCode(family, ava.id);
 });
 
-afterAll(() => server.stop());
-
 function redeemCode(text: string, client = server.createClient()) {
   return client.request('POST', '/auth/pairing', { code: text });
 }
 
 async function redeemAtOnce(count: number, text: string, client?) {
-  const responses = await Promise.all(
-    Array.from({ length: count }, () => redeemCode(text, client)),
-  );
+  const responses = await runConcurrently(count, () => redeemCode(text, client));
   return responses.map(({ status }) => status).sort();
 }
 

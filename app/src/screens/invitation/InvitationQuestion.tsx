@@ -8,6 +8,7 @@ import { Plant } from '../../ui/Plant';
 import { Screen } from '../../ui/Screen';
 import { useSnackbar } from '../../ui/SnackbarProvider';
 import { spacing } from '../../ui/theme/tokens';
+import { SignOutRow } from '../settings/SignOutRow';
 
 export function InvitationQuestion({ invitation }: { invitation: ReceivedInvitation }) {
   const { mutateAsync, isPending, variables } = useAnswerInvitation();
@@ -58,6 +59,7 @@ export function InvitationQuestion({ invitation }: { invitation: ReceivedInvitat
         other grown-ups will see your e-mail address, and your name on the entries you make.
       </AppText>
       <AppText tone="muted">You can be in one bank at a time, and leave whenever you like.</AppText>
+      <SignOutRow />
     </Screen>
   );
 }
