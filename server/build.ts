@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import lockfile from '../package-lock.json';
+import rootManifest from '../package.json';
 import manifest from './package.json';
 
 const OUTPUT_DIRECTORY = 'dist';
@@ -35,8 +36,7 @@ async function writeManifest(): Promise<void> {
     name: 'family-bank-server',
     private: true,
     type: 'module',
-    // Without `exec`, the shell that npm starts does not forward SIGTERM.
-    scripts: { start: 'exec node main.js' },
+    scripts: { start: rootManifest.scripts.start.replace(`server/${OUTPUT_DIRECTORY}/`, '') },
     dependencies: Object.fromEntries(names.map((name) => [name, getLockedVersion(name)])),
   };
   await writeFile(join(OUTPUT_DIRECTORY, 'package.json'), JSON.stringify(content, null, 2));

@@ -5,7 +5,11 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 /** A browser navigation carries no token, so it can only mean a page, even at an API route's path. */
 function isPageNavigation(request: FastifyRequest): boolean {
   const { accept, authorization } = request.headers;
-  return request.method === 'GET' && !authorization && Boolean(accept?.includes('text/html'));
+  return (
+    ['GET', 'HEAD'].includes(request.method) &&
+    !authorization &&
+    Boolean(accept?.includes('text/html'))
+  );
 }
 
 /** Serves the built browser app in `webDirectory`, and its index.html for every page path. */
