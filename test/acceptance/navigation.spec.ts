@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getScreenTitle, getText } from '../support/locators';
 
-const CHILD_SCREEN_CHUNK = '**/assets/ChildScreen-*.js';
+const SCREENS_CHUNK = '**/assets/screens-*.js';
 
 test('Back, Forward, reload and typed addresses open the right screen', async ({
   family,
@@ -50,12 +50,12 @@ test('a screen whose script failed to load opens after Try again', async ({
 }) => {
   await family.addChild('Ava');
   const page = await openDevice({ email: family.email, serviceWorkers: 'block' });
-  await page.route(CHILD_SCREEN_CHUNK, (route) => route.abort());
+  await page.route(SCREENS_CHUNK, (route) => route.abort());
   await page.reload();
   await getButton(page, /^Ava, total/).click();
   await expect(getText(page, 'This screen could not be loaded')).toBeVisible();
 
-  await page.unroute(CHILD_SCREEN_CHUNK);
+  await page.unroute(SCREENS_CHUNK);
   await getButton(page, 'Try again').click();
 
   await expect(getScreenTitle(page)).toHaveText('Ava');
@@ -66,17 +66,19 @@ test('a screen that throws offers a way back and keeps the outbox', async ({
   openDevice,
 }) => {
   const page = await openDevice({ email: family.email, serviceWorkers: 'block' });
-  const body = 'export function ChildScreen() { throw new Error("Injected render error"); }';
-  await page.route(CHILD_SCREEN_CHUNK, (route) =>
-    route.fulfill({ contentType: 'text/javascript', body }),
-  );
-  await page.goto('/add-child');
+  await getButton(page, 'Add child').click();
   await getField(page, 'Name').fill('Ava');
   await page.route('**/sync*', (route) => route.abort());
   await getButton(page, 'Save').click();
 
-  await getButton(page, /^Ava, total/).click();
+  await expect(getButton(page, /^Ava, total/)).toBeVisible();
+
+  // Settings constructs an Intl.NumberFormat while it renders.
+  const numberFormat = await page.evaluateHandle(() => Intl.NumberFormat);
+  await page.evaluate(() => Object.assign(Intl, { NumberFormat: undefined }));
+  await getButton(page, 'Settings').click();
   await expect(getScreenTitle(page)).toHaveText('Something went wrong');
+  await numberFormat.evaluate((NumberFormat) => Object.assign(Intl, { NumberFormat }));
   await getButton(page, 'Back to the start').click();
 
   await expect(getScreenTitle(page)).toHaveText('Maple Bank');

@@ -1,11 +1,14 @@
 import { mdiChevronRight } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useAppTheme } from './theme/theme';
 import { layout, spacing } from './theme/tokens';
+
+/** With less room than this for the text, `trailing` wraps below it. */
+const MIN_TEXT_WIDTH = 120;
 
 interface ListRowProps {
   title: string;
@@ -32,13 +35,14 @@ export function ListRow({
   children,
 }: ListRowProps) {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const hasChevron = onPress !== undefined && trailing === undefined;
   const content = (
     <View style={[styles.row, { borderBottomColor: colors.outlineVariant }]}>
       {icon !== undefined && <Icon path={icon} color={colors.primary} />}
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText>{title}</AppText>
           {Boolean(description) && <AppText variant="secondary">{description}</AppText>}
           {children}
@@ -75,5 +79,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
