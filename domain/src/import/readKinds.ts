@@ -19,10 +19,11 @@ export interface KindConvention {
   hasExactKinds: boolean;
 }
 
-function findRequestedKind(cell: Cell, options: ImportOptions): StatedKind | undefined {
-  const matchesCell = (label: string) => normaliseLabel(label) === normaliseLabel(cell);
-  if (options.outKinds?.some(matchesCell)) return 'WITHDRAWAL';
-  return options.inKinds?.some(matchesCell) ? 'LODGEMENT' : undefined;
+function indexRequestedKinds({ inKinds = [], outKinds = [] }: ImportOptions) {
+  const kindsByLabel = new Map<string, StatedKind>();
+  for (const label of inKinds) kindsByLabel.set(normaliseLabel(label), 'LODGEMENT');
+  for (const label of outKinds) kindsByLabel.set(normaliseLabel(label), 'WITHDRAWAL');
+  return kindsByLabel;
 }
 
 function listNonZeroCells(table: Table, role: ColumnRole): Cell[] {
@@ -40,6 +41,7 @@ export function detectKindConvention(table: Table, options: ImportOptions): Kind
     !table.rows.some((row) => isNegativeCell(getCell(table, row, 'amount')));
   const hasExactKinds = hasRole('child') && hasRole('account') && hasRole('kind');
 
+  const requestedKinds = indexRequestedKinds(options);
   const kindsByCell = new Map<Cell, StatedKind>();
   const unknownKinds = new Map<string, string>();
   for (const cell of kindCells) {
@@ -47,7 +49,7 @@ export function detectKindConvention(table: Table, options: ImportOptions): Kind
     const lacksDirection = !stated || (stated === 'TRANSFER' && !hasExactKinds);
     const isUnknown = requiresKind && lacksDirection;
     if (isUnknown) unknownKinds.set(normaliseLabel(cell), getExcerpt(cell));
-    const kind = isUnknown ? findRequestedKind(cell, options) : stated;
+    const kind = isUnknown ? requestedKinds.get(normaliseLabel(cell)) : stated;
     if (kind) kindsByCell.set(cell, kind);
   }
 

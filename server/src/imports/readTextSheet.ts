@@ -14,10 +14,24 @@ const IMPLIED_DECIMAL_MARKS: Record<string, DecimalMark> = { ',': '.', ';': ',' 
 const SAMPLE_LENGTH = 64 * 1024;
 const QUOTED_FIELD_OR_PADDING = /"[^"]*"|([,;|]) +(?=")/g;
 
-function countLineEnds(text: string): number {
+function countCharacters(text: string, characters: string): number {
   let count = 0;
-  for (let index = text.indexOf('\n'); index !== -1; index = text.indexOf('\n', index + 1)) count++;
+  for (const character of characters) {
+    let index = text.indexOf(character);
+    for (; index !== -1; index = text.indexOf(character, index + 1)) count++;
+  }
   return count;
+}
+
+/** A rough check before parsing, which allocates a whole row before it can be measured. */
+function checkTextSize(text: string): void {
+  if (countCharacters(text, '\n') > IMPORT_LIMITS.lineCount) {
+    throw new UnreadableFileError(IMPORT_LIMIT_MESSAGES.rowCount);
+  }
+  // The factor leaves room for delimiter characters within cells, such as decimal commas.
+  if (countCharacters(text, DELIMITERS.join('')) > 2 * IMPORT_LIMITS.cellCount) {
+    throw new UnreadableFileError(IMPORT_LIMIT_MESSAGES.cellCount);
+  }
 }
 
 function decodeText(bytes: Buffer): string {
@@ -26,7 +40,7 @@ function decodeText(bytes: Buffer): string {
   if (replacementIndex === -1 || isUtf8(bytes)) return text;
   throw new UnreadableFileError(
     'This is not UTF-8 text. Save the file as "CSV UTF-8" or as .xlsx, and try again',
-    countLineEnds(text.slice(0, replacementIndex)) + 1,
+    countCharacters(text.slice(0, replacementIndex), '\n') + 1,
   );
 }
 
@@ -44,9 +58,7 @@ function detectDelimiter(text: string): string | undefined {
 /** Reads CSV or tab-separated text. Throws `UnreadableFileError`. */
 export function readTextSheet(bytes: Buffer): Sheet {
   const decoded = decodeText(bytes);
-  if (countLineEnds(decoded) > IMPORT_LIMITS.lineCount) {
-    throw new UnreadableFileError(IMPORT_LIMIT_MESSAGES.rowCount);
-  }
+  checkTextSize(decoded);
   // Papa Parse takes a quote for an opening one only directly after the delimiter.
   const text = decoded.replace(QUOTED_FIELD_OR_PADDING, (field, delimiter) => delimiter ?? field);
   const delimiter = detectDelimiter(text);
@@ -66,7 +78,7 @@ export function readTextSheet(bytes: Buffer): Sheet {
       checkSheetSize({ rowCount: rows.length, columnCount: data.length, cellCount });
       const cells = data.map((cell) => cell.trim());
       if (cells.some((cell) => cell !== '')) rows.push({ line, cells });
-      line += countLineEnds(text.slice(cursor, meta.cursor));
+      line += countCharacters(text.slice(cursor, meta.cursor), '\n');
       cursor = meta.cursor;
     },
   });

@@ -65,6 +65,7 @@ describe('text files', () => {
     ['an empty file', '', 'This file is empty'],
     ['an .xls file', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'old .xls file'],
     ['too many rows', 'a,b\n'.repeat(150_002), 'too many rows'],
+    ['an endless row', ','.repeat(6_000_001), 'too many cells'],
     ['too many columns', CSV.replace('\n', `${',x'.repeat(100)}\n`), 'too many columns'],
   ])('refuses %s', async (_name, file, cause) => {
     await expect(readFile(file)).rejects.toThrow(cause);
