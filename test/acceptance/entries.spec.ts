@@ -1,5 +1,6 @@
 import { addDays } from '@bank/domain/calendar/day';
 import { formatDay } from '@bank/domain/calendar/formatDate';
+import type { Locator } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { getDayInPastMonth, getToday } from '../support/familyCalendar';
 import { expect, test } from '../support/fixtures';
@@ -11,6 +12,14 @@ import {
   pullBalanceMinor,
 } from '../support/ledgerSteps';
 import { getButton, getField, getScreenTitle, getText } from '../support/locators';
+
+/** Dispatches both clicks in one task, before React can disable the button. */
+async function doubleTap(button: Locator) {
+  await button.evaluate((element: HTMLElement) => {
+    element.click();
+    element.click();
+  });
+}
 
 test('the form names each bad input and keeps what was typed', async ({ family, openDevice }) => {
   await family.addChild('Ava');
@@ -52,15 +61,23 @@ test('a double tap on Save makes one entry', async ({ family, openDevice }) => {
   await getButton(page, 'Lodge').click();
   await getField(page, 'Amount').fill('5');
 
-  // Both clicks are dispatched in one task, before React can disable the button.
-  await getButton(page, 'Save').evaluate((button: HTMLElement) => {
-    button.click();
-    button.click();
-  });
+  await doubleTap(getButton(page, 'Save'));
 
   await expect(getBalance(page)).toHaveText('€5.00');
   await expect(getText(page, 'Waiting to be sent')).toBeHidden();
   expect(await family.pullRows('transactions')).toHaveLength(1);
+});
+
+test('a double tap on Post interest posts once', async ({ family, openDevice }) => {
+  const { savingsAccountId } = await family.addChild('Ava');
+  await family.addTransactions([createLodgement(savingsAccountId, 10000, getDayInPastMonth(1))]);
+  const page = await openDevice({ email: family.email });
+  await getButton(page, 'Run monthly interest').click();
+
+  await doubleTap(getButton(page, 'Post interest'));
+
+  await expect(getScreenTitle(page)).toHaveText('Interest posted');
+  expect(await pullBalanceMinor(family, savingsAccountId)).toBe(10033);
 });
 
 test('Undo restores both rows of a deleted transfer', async ({ family, openDevice }) => {

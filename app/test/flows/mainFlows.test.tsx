@@ -5,6 +5,9 @@ import { flushPromises } from '../support/flushPromises';
 import { CODE, EMAIL, type MemoryServer } from '../support/MemoryServer';
 import { renderApp } from '../support/renderApp';
 
+// Virtualised lists render on timers, which would otherwise fire outside `act`.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
   await act(flushPromises);

@@ -1,6 +1,7 @@
 import type { Bank } from '../bank/bank';
 import { addDays, type Day } from '../calendar/day';
 import { getLastCompletedMonth, type Month } from '../calendar/month';
+import type { Ledger } from '../ledger/ledger';
 import { type MonthlySummary, summariseHistory } from '../ledger/summaries';
 
 /** Offline devices get this long after a month's end to report before it closes automatically. */
@@ -16,17 +17,34 @@ function isWaiting(summary: MonthlySummary): boolean {
   return !summary.calculated && (summary.transactionCount > 0 || summary.closingMills > 0);
 }
 
+// Ledgers are immutable, so after a save only the changed account is summarised again.
+const backlogsByLedger = new WeakMap<Ledger, InterestBacklog & { throughMonth: Month }>();
+
+function getLedgerBacklog(ledger: Ledger, throughMonth: Month): InterestBacklog {
+  const cached = backlogsByLedger.get(ledger);
+  if (cached?.throughMonth === throughMonth) return cached;
+  const summaries = summariseHistory(ledger, throughMonth);
+  const backlog = {
+    waitingMonths: summaries.filter(isWaiting).map(({ month }) => month),
+    outOfDateMonths: summaries.filter(({ outOfDate }) => outOfDate).map(({ month }) => month),
+  };
+  backlogsByLedger.set(ledger, { ...backlog, throughMonth });
+  return backlog;
+}
+
+function mergeMonths(monthLists: Month[][]): Month[] {
+  return [...new Set(monthLists.flat())].sort();
+}
+
 /** Returns the family's months, up to `throughMonth`, that need calculating or recalculating. */
 export function getInterestBacklog(bank: Bank, throughMonth: Month): InterestBacklog {
-  const waiting = new Set<Month>();
-  const outOfDate = new Set<Month>();
-  for (const ledger of bank.ledgers.values()) {
-    for (const summary of summariseHistory(ledger, throughMonth)) {
-      if (isWaiting(summary)) waiting.add(summary.month);
-      if (summary.outOfDate) outOfDate.add(summary.month);
-    }
-  }
-  return { waitingMonths: [...waiting].sort(), outOfDateMonths: [...outOfDate].sort() };
+  const backlogs = [...bank.ledgers.values()].map((ledger) =>
+    getLedgerBacklog(ledger, throughMonth),
+  );
+  return {
+    waitingMonths: mergeMonths(backlogs.map(({ waitingMonths }) => waitingMonths)),
+    outOfDateMonths: mergeMonths(backlogs.map(({ outOfDateMonths }) => outOfDateMonths)),
+  };
 }
 
 /** Returns the latest month that automatic interest may pay on `today`: May from 4 June on. */

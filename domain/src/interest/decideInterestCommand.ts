@@ -26,7 +26,11 @@ export interface InterestDecision extends Draft {
   runChanges: RunChange[];
 }
 
-function planReplay(ledger: Ledger, type: AccountsCommand['type'], month: Month): ReplayPlan {
+export function planReplay(
+  ledger: Ledger,
+  type: AccountsCommand['type'],
+  month: Month,
+): ReplayPlan {
   switch (type) {
     case 'RUN':
       return { ledger, fromMonth: month, calculateThrough: month, redoRuns: false };

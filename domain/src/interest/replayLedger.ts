@@ -46,7 +46,7 @@ function toActivity(summary: MonthlySummary, terms: InterestTerms | null): Month
   return { month: summary.month, netMills, bonusStatus: summary.bonusStatus, terms };
 }
 
-function listRunChanges(bank: Bank, plan: ReplayPlan, context: PostingContext): RunChange[] {
+export function listRunChanges(bank: Bank, plan: ReplayPlan, context: PostingContext): RunChange[] {
   const { ledger, fromMonth } = plan;
   const lastMonth = [plan.calculateThrough ?? fromMonth, ...ledger.runs.keys()].sort().pop();
   const summaries = summariseMonths(ledger, fromMonth, lastMonth ?? fromMonth);

@@ -38,8 +38,10 @@ export function getNewScheduleId(bank: Bank, childId: string): string {
 
 function saveWithBackPay(saved: Schedule, { bank, nowMs }: RuleContext): Rows | Refusal {
   const { schedule, payments } = settleSchedule(bank, saved, nowMs);
-  if (checkMonthsOpen(payments, { bank, isCorrection: false }))
-    return refuse('MONTH_CLOSED', 'startDate');
+  if (checkMonthsOpen(payments, { bank, isCorrection: false })) {
+    const refusal = refuse('MONTH_CLOSED', 'startDate');
+    return { ...refusal, message: `${refusal.message}. Start after the last calculated month` };
+  }
   return { schedules: [schedule], transactions: payments };
 }
 

@@ -1,4 +1,5 @@
 import { REFUSAL_MESSAGES } from '@bank/domain/changes/refusal';
+import type { RunChange } from '@bank/domain/interest/replayLedger';
 import { sumRunChanges } from '@bank/domain/interest/sumRunChanges';
 import { ACCOUNT_NAMES } from '@bank/domain/ledger/account';
 import { isMonthClosed, type Ledger } from '@bank/domain/ledger/ledger';
@@ -13,9 +14,10 @@ import { ListRow } from '../../ui/ListRow';
 import { formatAccountName, type ChildAccount } from '../account/AccountScope';
 import type { InterestFigures } from './useInterestDay';
 
-function describeMissedBonus(ledger: Ledger, { selection }: InterestFigures): string {
-  if (selection.type === 'CATCH_UP') return 'No bonus';
-  const hasForfeit = getMonthTotals(ledger).get(selection.month)?.hasForfeit;
+/** Gives the reason only for a single month, since each month can have its own. */
+function describeMissedBonus(ledger: Ledger, [change, ...laterChanges]: RunChange[]): string {
+  if (!change || laterChanges.length > 0) return 'No bonus';
+  const hasForfeit = getMonthTotals(ledger).get(change.after.month)?.hasForfeit;
   return hasForfeit ? 'No bonus: money was withdrawn' : 'No bonus: nothing was lodged';
 }
 
@@ -37,7 +39,7 @@ export function AccountInterestRow({
       totals.newRunCount > 1 ? ` in ${formatCount(totals.bonusCount, 'month')}` : '';
     const earnedBonus = `Bonus ${formatMoney(totals.bonusMills)} earned${bonusPeriod}`;
     lines.push(`Interest ${formatMoney(totals.baseMills)}`);
-    lines.push(totals.bonusCount > 0 ? earnedBonus : describeMissedBonus(ledger, figures));
+    lines.push(totals.bonusCount > 0 ? earnedBonus : describeMissedBonus(ledger, runChanges));
   }
   if (totals.redoneRunCount > 0) {
     const adjustment = formatSignedMoney(totals.adjustmentMills);

@@ -6,11 +6,13 @@ import {
   needsCatchUp,
   type InterestSelection,
 } from '@bank/domain/interest/interestSelection';
+import { previewRunChanges } from '@bank/domain/interest/previewRunChanges';
 import type { RunChange } from '@bank/domain/interest/replayLedger';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { hasStatus } from '../../api/ApiError';
 import { useBank, useToday } from '../../state/bankHooks';
-import { useInterestPreview, usePostInterest } from '../../state/interestHooks';
+import { useGetNowMs } from '../../state/deviceHooks';
+import { usePostInterest } from '../../state/interestHooks';
 
 /** The figures of a preview or a result. `bank` is as it was before `runChanges`. */
 export interface InterestFigures {
@@ -24,7 +26,7 @@ export function useInterestDay() {
   const liveBank = useBank();
   const lastMonth = getLastCompletedMonth(useToday());
   const posting = usePostInterest();
-  const isPostingRef = useRef(false);
+  const getNowMs = useGetNowMs();
   const [choice, setChoice] = useState<Partial<InterestSelection>>({});
   // The posted runs reach the bank before the request settles, which would empty the preview.
   const [postedFigures, setPostedFigures] = useState<InterestFigures | null>(null);
@@ -35,21 +37,16 @@ export function useInterestDay() {
   const singleMonth = choice.month ?? backlog.waitingMonths[0] ?? lastMonth;
   const month = type === 'RUN' ? singleMonth : lastMonth;
   const command = useMemo(() => createSelectionCommand(bank, { type, month }), [bank, type, month]);
-  const preview = useInterestPreview(postedFigures ? null : command);
   const previewFigures = useMemo(
-    () => ({ bank, selection: command, runChanges: preview?.ok ? preview.runChanges : [] }),
-    [bank, command, preview],
+    () => ({ bank, selection: command, runChanges: previewRunChanges(bank, command, getNowMs()) }),
+    [bank, command, getNowMs],
   );
 
   function postInterest() {
-    // Both presses of a double tap can arrive before the button renders as disabled.
-    if (isPostingRef.current) return;
-    isPostingRef.current = true;
     setChoice({ type, month });
     setPostedFigures(previewFigures);
     posting.mutate(command, {
       onSettled(runs = []) {
-        isPostingRef.current = false;
         const runChanges = runs.map((after) => ({
           before: bank.ledgers.get(after.accountId)?.runs.get(after.month) ?? null,
           after,
@@ -67,7 +64,6 @@ export function useInterestDay() {
 
   // Catching up has no 409: the device that loses the race finds nothing left to post.
   const hasConflict = hasStatus(posting.error, 409) || posting.data?.length === 0;
-  const postingErrorMessage = hasConflict ? undefined : posting.error?.message;
   return {
     backlog,
     lastMonth,
@@ -75,7 +71,7 @@ export function useInterestDay() {
     isPosting: posting.isPending,
     isPosted: posting.isSuccess && !hasConflict,
     hasConflict,
-    errorMessage: preview?.ok === false ? preview.message : postingErrorMessage,
+    errorMessage: hasConflict ? undefined : posting.error?.message,
     changeSelection,
     postInterest,
   };

@@ -59,18 +59,23 @@ export function useScheduleForm(childId: string, original: Schedule | undefined)
   const form = useAppForm({
     defaultValues,
     listeners: { onChange: clearSaveError },
-    async onSubmit({ value }) {
+    async onSubmit({ value, formApi }) {
+      if (formApi.state.isDefaultValue) return closeForm();
       const terms = parseTerms(value);
       if (terms) await submitAndClose(createEdit(terms));
     },
   });
   const disableDiscardGuard = useDiscardGuard(form);
 
-  async function submitAndClose(edit: Edit): Promise<void> {
-    const result = await submitEdit(edit);
-    if (!result.ok) return showSaveError(form, result);
+  function closeForm(): void {
     disableDiscardGuard();
     if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function submitAndClose(edit: Edit): Promise<void> {
+    const result = await submitEdit(edit);
+    if (result.ok) closeForm();
+    else showSaveError(form, result);
   }
 
   async function setPaused(paused: boolean) {

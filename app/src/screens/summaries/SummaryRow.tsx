@@ -19,7 +19,7 @@ interface FigureProps {
 function Figure({ label, mills, tone }: FigureProps) {
   const isMovement = tone !== undefined;
   return (
-    <View accessible testID={label}>
+    <View accessible>
       <AppText variant="secondary">{label}</AppText>
       <AmountText
         signed={isMovement}

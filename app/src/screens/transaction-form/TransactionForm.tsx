@@ -16,6 +16,7 @@ import { useFormat } from '../../ui/FormatContext';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { formatAccountName, type ChildAccount } from '../account/AccountScope';
 import { CorrectionDialog } from '../correction/CorrectionDialog';
 import { WithdrawalImpact } from '../goals/WithdrawalImpact';
@@ -47,6 +48,7 @@ export function TransactionForm({ child, ledger, source }: ChildAccount & { sour
     source,
   );
   const { kind, amount, date } = useStore(form.store, (state) => state.values);
+  useAnnouncement(lock ? REFUSAL_MESSAGES.MONTH_CLOSED : undefined);
 
   const { initial, original } = source;
   const isTransfer = initial.counterpartId !== null;
