@@ -1,31 +1,23 @@
-import { addMonths, getMonth } from '@bank/domain/calendar/month';
-import { getDayInZone } from '@bank/domain/calendar/timeZone';
 import { handOver } from '../support/childView';
 import { goOffline } from '../support/device';
+import { getDayInPastMonth, getPastMonth, getToday } from '../support/familyCalendar';
 import { expect, test } from '../support/fixtures';
+import { closeMonths, createLodgement, getGroup } from '../support/ledgerSteps';
 import { getButton, getField, getText } from '../support/locators';
-
-const TODAY = getDayInZone(Date.now(), 'Europe/Dublin');
 
 /** €100 at 10% a month for the last two months: €10 and a €0.08 bonus, and then €11.01. */
 async function seedGrownSavings(family) {
-  const [firstMonth, secondMonth] = [-2, -1].map((offset) => addMonths(getMonth(TODAY), offset));
-  const ava = await family.addChild('Ava', { teachingRate: 10, teachingFrom: firstMonth });
-  const accountId = ava.savingsAccountId;
+  const ava = await family.addChild('Ava', { teachingRate: 10, teachingFrom: getPastMonth(2) });
   await family.addTransactions([
-    { accountId, kind: 'LODGEMENT', amountMinor: 10_000, date: `${firstMonth}-10` },
+    createLodgement(ava.savingsAccountId, 10_000, getDayInPastMonth(2)),
   ]);
-  await family.runInterest([accountId], firstMonth);
-  await family.runInterest([accountId], secondMonth);
-  return ava;
+  await closeMonths(family, ava.savingsAccountId);
 }
 
 /** €120 lodged in Savings today. */
 async function seedNewSavings(family) {
   const ava = await family.addChild('Ava');
-  await family.addTransactions([
-    { accountId: ava.savingsAccountId, kind: 'LODGEMENT', amountMinor: 12_000, date: TODAY },
-  ]);
+  await family.addTransactions([createLodgement(ava.savingsAccountId, 12_000)]);
   return ava;
 }
 
@@ -37,6 +29,20 @@ async function openChildScreen(family, openDevice) {
 
 function getSlider(page, name) {
   return page.getByRole('slider', { name });
+}
+
+async function swipeOver(locator, { deltaX, deltaY }) {
+  const session = await locator.page().context().newCDPSession(locator.page());
+  const box = await locator.boundingBox();
+  const start = { x: box.x + box.width / 2, y: box.y + box.height * 0.7 };
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+  for (const fraction of [0.25, 0.5, 0.75, 1]) {
+    const point = { x: start.x + deltaX * fraction, y: start.y + deltaY * fraction };
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // A trial tap touches nothing, but waits until the element has stopped moving.
+  await locator.tap({ trial: true });
 }
 
 test('a child sees where the money came from', async ({ family, openDevice }) => {
@@ -108,14 +114,32 @@ test('What if? and Guess first work offline and change no data', async ({ family
   await expect(getText(page, /^You're offline$/)).toBeVisible();
 });
 
+test('a touch that scrolls the page moves no slider and no read-out', async ({
+  family,
+  openDevice,
+}) => {
+  await seedNewSavings(family);
+  const page = await openChildScreen(family, openDevice);
+  await getButton(page, 'What if?').click();
+
+  for (const name of ['Chart of my Savings', 'I save each week']) {
+    const control = getSlider(page, name);
+    const initialValue = await control.getAttribute('aria-valuenow');
+    await swipeOver(control, { deltaX: 4, deltaY: -50 });
+    await expect(control).toHaveAttribute('aria-valuenow', initialValue);
+    await swipeOver(control, { deltaX: -60, deltaY: 4 });
+    await expect(control).not.toHaveAttribute('aria-valuenow', initialValue);
+  }
+});
+
 test('a parent adds, reorders and buys a goal', async ({ family, openDevice }) => {
   const ava = await seedNewSavings(family);
   await family.upsertRows('goals', [
     { childId: ava.id, name: 'Bike', emoji: '🚲', amountMinor: 20_000 },
   ]);
   const page = await openChildScreen(family, openDevice);
-  const bike = page.getByRole('group', { name: 'Bike' });
-  const kite = page.getByRole('group', { name: 'Red kite' });
+  const bike = getGroup(page, 'Bike');
+  const kite = getGroup(page, 'Red kite');
 
   await getButton(page, /^Goals/).click();
   await getButton(page, 'Add goal').click();
@@ -159,9 +183,9 @@ test('a child celebrates a reached goal once, and cannot buy it', async ({
   await getButton(page, 'Hooray!').click();
 
   await getButton(page, 'Goals').click();
-  await expect(page.getByRole('group', { name: 'Kite' })).toContainText('You saved enough');
+  await expect(getGroup(page, 'Kite')).toContainText('You saved enough');
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(page.getByRole('group', { name: 'Kite' }).getByRole('button')).toHaveCount(0);
+  await expect(getGroup(page, 'Kite').getByRole('button')).toHaveCount(0);
 });
 
 test('a withdrawal form shows the forfeited bonus and the delay of a goal', async ({
@@ -173,7 +197,13 @@ test('a withdrawal form shows the forfeited bonus and the delay of a goal', asyn
     { childId: ava.id, name: 'Bike', emoji: '🚲', amountMinor: 20_000 },
   ]);
   await family.upsertRows('schedules', [
-    { childId: ava.id, amountMinor: 1_000, every: 'WEEK', startDate: TODAY, savingsPercent: 100 },
+    {
+      childId: ava.id,
+      amountMinor: 1_000,
+      every: 'WEEK',
+      startDate: getToday(),
+      savingsPercent: 100,
+    },
   ]);
   const page = await openChildScreen(family, openDevice);
 
@@ -199,12 +229,12 @@ test('a parent sees the cost of a teaching rate before saving it', async ({
 
   await getButton(page, '5%').click();
   await getField(page, 'Monthly cap').fill('2');
-  const cost = page.getByRole('group', { name: 'What it will cost you' });
+  const cost = getGroup(page, 'What it will cost you');
   await expect(cost).toContainText('Over 1 year€24.10');
   await expect(cost).toContainText('Over 3 years€72.10');
 
   await getButton(page, 'Save').click();
   await expect
     .poll(() => family.pullRows('children'))
-    .toMatchObject([{ teachingRate: 5, teachingFrom: getMonth(TODAY), teachingCapMinor: 200 }]);
+    .toMatchObject([{ teachingRate: 5, teachingFrom: getPastMonth(0), teachingCapMinor: 200 }]);
 });

@@ -1,10 +1,14 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { findNearestIndex } from './findNearestIndex';
 import { getAdjustableProps } from './getAdjustableProps';
 import { useAppTheme } from './theme/theme';
 import { layout, spacing } from './theme/tokens';
+import { useScrubGesture } from './useScrubGesture';
+
+const BROWSER_THUMB_SIZE = 20;
 
 interface StopSliderProps {
   label: string;
@@ -48,18 +52,38 @@ export function StopSlider({ label, stops, value, valueText, onChange }: StopSli
           thumbTintColor={colors.primary}
           style={styles.slider}
         />
+        {Platform.OS === 'web' && (
+          <BrowserTouchLayer onScrub={(fraction) => selectStop(fraction * maxIndex)} />
+        )}
       </View>
     </View>
   );
 }
 
+/** The library's browser slider changes its value when a touch on it scrolls the page. */
+function BrowserTouchLayer({ onScrub }: { onScrub: (fraction: number) => void }) {
+  const [width, setWidth] = useState(0);
+  const touchHandlers = useScrubGesture((x) => {
+    const fraction = (x - BROWSER_THUMB_SIZE / 2) / (width - BROWSER_THUMB_SIZE);
+    onScrub(Math.max(0, Math.min(1, fraction)));
+  });
+  return (
+    <View
+      {...touchHandlers}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={styles.touchLayer}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  container: { outlineOffset: spacing.xs },
+  container: { outlineOffset: spacing.xs, userSelect: 'none' },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  touchLayer: { position: 'absolute', inset: 0, zIndex: 2, cursor: 'pointer' },
   slider: { height: layout.touchTarget },
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { v7 as createId } from 'uuid';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 const CHART_WIDTH = 340;
 const STORY_CHART = 'Chart of my money over time';
@@ -20,11 +21,6 @@ function seedSavings(server) {
   server.applyEdit({ table: 'transactions', row: { id: createId(), ...lodgement } });
   server.postInterest({ type: 'CATCH_UP', accountIds: [ava.savingsAccountId], month: '2025-05' });
   return ava;
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function openChart(screenName, chartName) {

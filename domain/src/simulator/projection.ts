@@ -19,6 +19,18 @@ export function projectPlan(plan: Plan): ReplayedMonth[] {
   return replayMonths(plan.balanceMills + plan.owedInterestMills, plan.months.map(toActivity));
 }
 
+/** Like `projectPlan`, but stops after the first month that closes at `targetMills` or more. */
+export function projectPlanUntil(plan: Plan, targetMills: Mills): ReplayedMonth[] {
+  const projection: ReplayedMonth[] = [];
+  let balanceMills = plan.balanceMills + plan.owedInterestMills;
+  for (const planned of plan.months) {
+    projection.push(...replayMonths(balanceMills, [toActivity(planned)]));
+    balanceMills = projection[projection.length - 1]?.closingMills ?? balanceMills;
+    if (balanceMills >= targetMills) break;
+  }
+  return projection;
+}
+
 /** Returns the same payments with no interest and no bonus. */
 export function removeInterest({ balanceMills, months }: Plan): Plan {
   return {
@@ -30,7 +42,7 @@ export function removeInterest({ balanceMills, months }: Plan): Plan {
 
 /**
  * Returns the payday or interest day on which the balance first reaches `targetMills`, never
- * earlier than `today`. Returns null if `projection`, the result of `projectPlan(plan)`, ends first.
+ * earlier than `today`. Returns null if `projection`, which is that of `plan`, ends first.
  */
 export function findTargetDay(
   plan: Plan,

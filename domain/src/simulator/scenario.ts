@@ -45,6 +45,7 @@ export interface ScenarioBaseline extends Baseline {
   capMills: Mills | null;
   /** Savings' share of the pocket money as a weekly average, rounded to the minor unit. */
   averageWeeklyMills: Mills;
+  monthEnds: Day[];
   weeklyPaydaysByMonth: ReadonlyMap<Month, { date: Day }[]>;
 }
 
@@ -75,6 +76,7 @@ export function getScenarioBaseline(bank: Bank, childId: string, today: Day): Sc
     currentTerms,
     capMills: baseline.months[MAX_HORIZON_MONTHS - 1]?.terms?.capMills ?? null,
     averageWeeklyMills: getAverageWeeklyMills(schedules, toMills(1, currentTerms.roundingScale)),
+    monthEnds: baseline.months.map(({ month }) => getLastDay(month)),
     weeklyPaydaysByMonth: groupByMonth(weeklyPaydays, getMonth(today)),
   };
 }

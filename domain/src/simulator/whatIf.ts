@@ -1,13 +1,11 @@
 import type { Day } from '../calendar/day';
-import { addMonths, getLastDay, getMonth, listMonths } from '../calendar/month';
 import { LIMITS } from '../limits';
 import type { Mills } from '../money/mills';
-import { MAX_HORIZON_MONTHS, type Plan } from './baseline';
-import { findTargetDay, projectPlan, removeInterest } from './projection';
+import type { Plan } from './baseline';
+import { projectPlan, removeInterest } from './projection';
 import { planScenario, type Scenario, type ScenarioBaseline } from './scenario';
 
 const LATE_START_MONTHS = 12;
-export const MAX_DOUBLING_YEARS = 50;
 
 interface Comparison<Value> {
   withInterest: Value;
@@ -26,15 +24,6 @@ export interface WhatIf {
   /** Whether the cap limits the last month's interest, which makes the curve straight. */
   reachesCap: boolean;
   reachesCeiling: boolean;
-}
-
-export interface Doubling {
-  startMills: Mills;
-  /** With the scenario's payments. Null if that is beyond MAX_HORIZON_MONTHS. */
-  day: Day | null;
-  /** With no further payments. Null if that is beyond MAX_DOUBLING_YEARS. */
-  interestOnlyMonthCount: number | null;
-  hasPayments: boolean;
 }
 
 function delayPlan(plan: Plan): Plan {
@@ -62,38 +51,10 @@ export function projectWhatIf(baseline: ScenarioBaseline, scenario: Scenario): W
     lateStart: lateStart[lastIndex] ?? 0,
   };
   return {
-    days: [baseline.today, ...plan.months.map(({ month }) => getLastDay(month))],
+    days: [baseline.today, ...baseline.monthEnds.slice(0, lastIndex)],
     curves: { withInterest, jar, lateStart },
     finalMills,
     reachesCap: lastMonth !== undefined && lastMonth.baseMills === lastMonth.terms?.capMills,
     reachesCeiling: finalMills.withInterest >= LIMITS.balanceMills,
-  };
-}
-
-/** Extends `plan` to MAX_DOUBLING_YEARS at its last terms, without its payments. */
-function planInterestOnly(plan: Plan, today: Day): Plan {
-  const firstMonth = getMonth(today);
-  const lastTerms = plan.months[plan.months.length - 1]?.terms ?? null;
-  const idleMonth = { hasLodgement: false, hasForfeit: false, terms: lastTerms };
-  const months = listMonths(firstMonth, addMonths(firstMonth, MAX_DOUBLING_YEARS * 12 - 1)).map(
-    (month, index) => ({ ...(plan.months[index] ?? idleMonth), month, payments: [] }),
-  );
-  return { ...plan, months };
-}
-
-/** Returns when the balance left after the purchase doubles, or null if nothing is left. */
-export function getDoubling(baseline: ScenarioBaseline, scenario: Scenario): Doubling | null {
-  const { today } = baseline;
-  const plan = planScenario(baseline, { ...scenario, monthCount: MAX_HORIZON_MONTHS });
-  if (plan.balanceMills === 0) return null;
-  const targetMills = 2 * plan.balanceMills;
-  const monthIndex = projectPlan(planInterestOnly(plan, today)).findIndex(
-    ({ closingMills }) => closingMills >= targetMills,
-  );
-  return {
-    startMills: plan.balanceMills,
-    day: findTargetDay(plan, projectPlan(plan), targetMills, today),
-    interestOnlyMonthCount: monthIndex === -1 ? null : monthIndex + 1,
-    hasPayments: plan.months.some(({ payments }) => payments.length > 0),
   };
 }

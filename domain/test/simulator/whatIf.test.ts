@@ -1,4 +1,5 @@
 import { LIMITS } from '../../src/limits';
+import { getDoubling } from '../../src/simulator/doubling';
 import {
   DEFAULT_SCENARIO,
   getInitialScenario,
@@ -6,7 +7,7 @@ import {
 } from '../../src/simulator/scenario';
 import { listGuessStops, listSliderStops } from '../../src/simulator/sliderStops';
 import { listTeachingCosts } from '../../src/simulator/teachingCost';
-import { getDoubling, projectWhatIf } from '../../src/simulator/whatIf';
+import { projectWhatIf } from '../../src/simulator/whatIf';
 import { TestBank } from '../support/TestBank';
 import { createSaver } from './createSaver';
 

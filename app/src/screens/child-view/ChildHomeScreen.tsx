@@ -46,6 +46,8 @@ function ChildHome({ child }: { child: Child }) {
 
   return (
     <Screen
+      // The other mode opens scrolled to the top.
+      key={isSimpleMode ? 'simple' : 'standard'}
       title={`Hi, ${child.name}`}
       subtitle={isSimpleMode ? undefined : bankName}
       headerActions={

@@ -53,6 +53,6 @@ export function GoalControls({ progress, index, goalCount, onMove, onBuy }: Goal
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 'auto' },
   iconButtons: { flexDirection: 'row', marginStart: 'auto' },
 });

@@ -1,6 +1,7 @@
 import type { Child } from '@bank/domain/family/child';
 import { mdiPlus } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../navigation/ScreenProps';
 import { useViewedChildId } from '../../state/childLockHooks';
 import { AppText } from '../../ui/AppText';
@@ -64,6 +65,7 @@ function Goals({ child }: { child: Child }) {
           <LeafCard
             key={progress.goal.id}
             tinted={progress.isReached}
+            style={styles.card}
             accessibilityLabel={progress.goal.name}
           >
             <GoalSummary progress={progress} />
@@ -84,3 +86,7 @@ function Goals({ child }: { child: Child }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

@@ -1,9 +1,11 @@
 import type { Child } from '@bank/domain/family/child';
 import { mdiEyeOutline, mdiHelpCircleOutline } from '@mdi/js';
+import { useWindowDimensions } from 'react-native';
 import type { ScreenProps } from '../../navigation/ScreenProps';
 import { Button } from '../../ui/Button';
 import { WhatIfChart } from '../../ui/charts/WhatIfChart';
 import { Columns } from '../../ui/Columns';
+import { IconButton } from '../../ui/IconButton';
 import { LeafCard } from '../../ui/LeafCard';
 import { Screen } from '../../ui/Screen';
 import { ChildScope } from '../child-view/ChildScope';
@@ -12,6 +14,8 @@ import { GuessResult } from './GuessResult';
 import { ScenarioSliders } from './ScenarioSliders';
 import { useWhatIf } from './useWhatIf';
 import { WhatIfSummary } from './WhatIfSummary';
+
+const MAX_LABELLED_FONT_SCALE = 1.3;
 
 export function WhatIfScreen({ route }: ScreenProps<'WhatIf'>) {
   const { childId, mode } = route.params;
@@ -28,9 +32,11 @@ function WhatIfView({ child, startsWithGuess }: { child: Child; startsWithGuess:
     startsWithGuess,
   );
 
+  // Each stage has its own `key`, so that it opens scrolled to the top.
   if (guessStage === 'guessing') {
     return (
       <Screen
+        key={guessStage}
         title="Guess first"
         actions={<Button icon={mdiEyeOutline} label="Show me" onPress={actions.revealAnswer} />}
       >
@@ -48,16 +54,9 @@ function WhatIfView({ child, startsWithGuess }: { child: Child; startsWithGuess:
   const isRevealed = guessStage === 'revealed';
   return (
     <Screen
+      key={guessStage}
       title="What if?"
-      headerActions={
-        <Button
-          variant="text"
-          compact
-          icon={mdiHelpCircleOutline}
-          label="Guess first"
-          onPress={actions.startGuess}
-        />
-      }
+      headerActions={<GuessButton onPress={actions.startGuess} />}
     >
       <Columns>
         <LeafCard>
@@ -78,4 +77,12 @@ function WhatIfView({ child, startsWithGuess }: { child: Child; startsWithGuess:
       </Columns>
     </Screen>
   );
+}
+
+/** Drops its label where large text would leave the header no room for the title. */
+function GuessButton({ onPress }: { onPress: () => void }) {
+  const { fontScale } = useWindowDimensions();
+  const buttonProps = { icon: mdiHelpCircleOutline, label: 'Guess first', onPress };
+  if (fontScale > MAX_LABELLED_FONT_SCALE) return <IconButton {...buttonProps} />;
+  return <Button variant="text" compact {...buttonProps} />;
 }

@@ -1,12 +1,8 @@
 import { getMonth } from '@bank/domain/calendar/month';
 import { LIMITS } from '@bank/domain/limits';
+import { type Doubling, getDoubling, MAX_DOUBLING_YEARS } from '@bank/domain/simulator/doubling';
 import type { Scenario, ScenarioBaseline } from '@bank/domain/simulator/scenario';
-import {
-  type Doubling,
-  getDoubling,
-  MAX_DOUBLING_YEARS,
-  type WhatIf,
-} from '@bank/domain/simulator/whatIf';
+import type { WhatIf } from '@bank/domain/simulator/whatIf';
 import { AppText } from '../../ui/AppText';
 import { type Format, useFormat } from '../../ui/FormatContext';
 import { formatMonthCount } from '../../ui/formatDuration';

@@ -12,9 +12,9 @@ import { findNearestIndex } from '../findNearestIndex';
 import { type Format, useFormat } from '../FormatContext';
 import { getAdjustableProps } from '../getAdjustableProps';
 import { useIsWide } from '../useIsWide';
+import { useScrubGesture } from '../useScrubGesture';
 import { AXIS_LABEL_GAP, ChartAxes } from './ChartAxes';
 import type { ChartData } from './ChartSeries';
-import { useChartTouch } from './useChartTouch';
 
 const NARROW_HEIGHT = 200;
 const WIDE_HEIGHT = 320;
@@ -64,7 +64,7 @@ export function MoneyChart(props: MoneyChartProps) {
       bottom: height - fontSize - 2 * AXIS_LABEL_GAP,
     },
   });
-  const touchHandlers = useChartTouch((x, y) => {
+  const touchHandlers = useScrubGesture((x, y) => {
     if (onTouchAmount) onTouchAmount(layout.getMills(y));
     else onSelect(findNearestIndex(layout.xPositions, x));
   });
