@@ -1,7 +1,7 @@
 import type { Clock } from '../../src/ports';
 
 /** A Sunday. */
-export const START_TIME = '2025-06-15T12:00:00.000Z';
+const START_TIME = '2025-06-15T12:00:00.000Z';
 
 export interface ManualClock extends Clock {
   /** Moves the time on, then fires the timers that are due, as after a suspension. */

@@ -8,8 +8,10 @@ import {
 } from '../support/launchClient';
 
 describe('the stored copy', () => {
-  test('is split into pieces of at most 500 rows, and read back whole', async () => {
-    const { server, device, client, ava, getBalance } = await setUpFamily();
+  /** Stores one pull of 1,329 weekly payments, and leaves the device stopped and offline. */
+  async function setUpLongHistory() {
+    const family = await setUpFamily();
+    const { server, device, client, ava } = family;
     const terms = {
       childId: ava.id,
       amountMinor: 100,
@@ -21,6 +23,20 @@ describe('the stored copy', () => {
     await flushPromises();
     client.stop();
     device.setOnline(false);
+    return family;
+  }
+
+  test('shows nothing of a pull whose last piece was not written', async () => {
+    const { device, getBalance } = await setUpLongHistory();
+    device.disk.delete(listStoredKeys(device, 'copy/').at(-1));
+
+    const restarted = await launchClient(device);
+    expect(restarted.store.getState().bank.transactions.listAll()).toEqual([]);
+    expect(getBalance(restarted)).toBe(0);
+  });
+
+  test('is split into pieces of at most 500 rows, and read back whole', async () => {
+    const { server, device, getBalance } = await setUpLongHistory();
 
     const pieces = listStoredKeys(device, 'copy/').map((key) => JSON.parse(device.disk.get(key)));
     expect(Math.max(...pieces.map((piece) => Object.values(piece).flat().length))).toBe(500);

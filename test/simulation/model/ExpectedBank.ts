@@ -1,5 +1,6 @@
 import { deriveId } from '@bank/domain/bank/deriveId';
 import { getLocalDate, isPayday, shiftDate } from './arithmetic';
+import { deleteRows, mergeRow } from './rows';
 
 /**
  * What the server must hold if it applied each accepted change exactly once, in the order of
@@ -14,7 +15,7 @@ export class ExpectedBank {
   readonly jobs = new Map();
   readonly requests = new Map();
   readonly reopenedRunIds = new Set<string>();
-  readonly approvedRequestIds = new Set<string>();
+  private readonly requestTimesMs = new Map<string, number>();
   private readonly accounts = [];
   private readonly firstUnpaidDates = new Map<string, string>();
 
@@ -33,7 +34,7 @@ export class ExpectedBank {
       case 'jobs':
         return void mergeRow(this.jobs, fields);
       case 'requests':
-        return this.changeRequest(fields);
+        return this.changeRequest(fields, Date.parse(updatedAt), nowMs);
       case 'interestRuns':
         return void this.reopenedRunIds.add(fields.id);
       case 'imports':
@@ -151,15 +152,31 @@ export class ExpectedBank {
     this.addEntry(childId, 'SAVINGS', { id: deriveId('goal-purchase', id), ...entry });
   }
 
-  private changeRequest({ status, reply, decidedOn, ...fields }): void {
-    if (!this.requests.has(fields.id)) {
-      const job = this.jobs.get(fields.jobId);
-      const pay = job && { amountMinor: job.amountMinor, scale: job.scale, note: job.title };
-      mergeRow(this.requests, { ...fields, ...pay });
+  /** An approval is final. Only a later change replaces a decline, and it prices a job afresh. */
+  private changeRequest(
+    { status = 'WAITING', reply = '', decidedOn = null, ...fields },
+    changeMs: number,
+    nowMs: number,
+  ): void {
+    const { id } = fields;
+    const previousStatus = this.requests.get(id)?.status;
+    const previousMs = this.requestTimesMs.get(id) ?? 0;
+    if (previousStatus === status || previousStatus === 'APPROVED') return;
+    if (previousStatus === 'DECLINED' && changeMs < previousMs) return;
+    this.requestTimesMs.set(id, Math.max(previousMs, Math.min(changeMs, nowMs)));
+
+    if (previousStatus !== 'WAITING') {
+      const job = this.jobs.get(mergeRow(this.requests, fields).jobId);
+      if (job)
+        mergeRow(this.requests, {
+          id,
+          amountMinor: job.amountMinor,
+          scale: job.scale,
+          note: job.title,
+        });
     }
-    if (status !== 'APPROVED' || this.approvedRequestIds.has(fields.id)) return;
-    this.approvedRequestIds.add(fields.id);
-    this.fulfilRequest(this.requests.get(fields.id), decidedOn);
+    const request = mergeRow(this.requests, { id, status, reply, decidedOn });
+    if (status === 'APPROVED') this.fulfilRequest(request, decidedOn);
   }
 
   private fulfilRequest(
@@ -204,17 +221,5 @@ export class ExpectedBank {
 
   private getAccount(accountId: string) {
     return this.accounts.find((account) => account.id === accountId);
-  }
-}
-
-function mergeRow(table: Map<string, object>, fields) {
-  const row = { deleted: false, ...table.get(fields.id), ...fields };
-  table.set(row.id, row);
-  return row;
-}
-
-function deleteRows(table: Map<string, object>, matches): void {
-  for (const row of table.values()) {
-    if (matches(row)) row.deleted = true;
   }
 }
