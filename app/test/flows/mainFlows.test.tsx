@@ -4,18 +4,10 @@ import { v7 as createId } from 'uuid';
 import { flushPromises } from '../support/flushPromises';
 import { CODE, EMAIL, type MemoryServer } from '../support/MemoryServer';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressButton } from '../support/userActions';
 
 // Virtualised lists render on timers, which would otherwise fire outside `act`.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(flushPromises);
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 /** Adds Ava, with €100.00 lodged in Savings last month. Today is 15 June 2025. */
 function seedSavings(server: MemoryServer) {
