@@ -9,5 +9,4 @@ if (!container) throw new Error('index.html has no element with id="root"');
 
 const App = createApp(createBrowserPorts(), () => location.reload());
 
-createRoot(container).render(<App />);
-startServiceWorker();
+void startServiceWorker().then(() => createRoot(container).render(<App />));

@@ -2,6 +2,7 @@
 
 /** Every open window holds this lock in shared mode. */
 const WINDOW_LOCK_NAME = 'open-window';
+const ACTIVATION_TIMEOUT_MS = 3000;
 
 /** Resolves to whether this is the app's only window, and holds the lock until it closes. */
 async function acquireWindowLock(): Promise<boolean> {
@@ -15,21 +16,25 @@ async function acquireWindowLock(): Promise<boolean> {
 }
 
 /**
- * Activating an update deletes the previous version's lazy screens from the cache. It therefore
- * happens only while the only window is starting, and never reloads over typed text.
+ * Activating an update deletes the previous version's lazy screens from the cache, so it happens
+ * only while the only window is starting. On success the page reloads.
  */
 async function activateWaitingUpdate(): Promise<void> {
-  const typing = new AbortController();
-  window.addEventListener('input', () => typing.abort(), { once: true, capture: true });
-
-  const isOnlyWindow = await acquireWindowLock();
-  const registration = await navigator.serviceWorker.getRegistration();
-  if (isOnlyWindow && registration?.waiting) {
-    navigator.serviceWorker.addEventListener('controllerchange', () => location.reload(), {
-      signal: typing.signal,
-    });
-    registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+  const [isOnlyWindow, registration] = await Promise.all([
+    acquireWindowLock(),
+    navigator.serviceWorker.getRegistration(),
+  ]);
+  if (!isOnlyWindow || !registration?.waiting) {
+    return;
   }
+  registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+  await new Promise((resolve) => {
+    const timeout = AbortSignal.timeout(ACTIVATION_TIMEOUT_MS);
+    timeout.addEventListener('abort', resolve);
+    navigator.serviceWorker.addEventListener('controllerchange', () => location.reload(), {
+      signal: timeout,
+    });
+  });
 }
 
 async function downloadLatestVersion(): Promise<void> {
@@ -41,12 +46,14 @@ async function downloadLatestVersion(): Promise<void> {
   }
 }
 
-/** Caches the whole app for offline use. Does nothing outside a secure context. */
-export function startServiceWorker(): void {
+/**
+ * Caches the whole app for offline use. Does nothing outside a secure context.
+ * Await it before rendering: in Chromium, a request made during an update stalls its activation.
+ */
+export async function startServiceWorker(): Promise<void> {
   if (!import.meta.env.PROD || !('serviceWorker' in navigator)) {
     return;
   }
-  void activateWaitingUpdate();
 
   // Waiting for the first interaction keeps the download from competing with the first screen.
   for (const eventName of ['click', 'keydown']) {
@@ -54,4 +61,8 @@ export function startServiceWorker(): void {
   }
   window.addEventListener('online', downloadLatestVersion);
   document.addEventListener('visibilitychange', downloadLatestVersion);
+
+  await activateWaitingUpdate().catch((error) =>
+    console.warn('Service worker is unavailable.', error),
+  );
 }

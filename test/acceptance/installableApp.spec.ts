@@ -127,7 +127,6 @@ test('an update waits while another window has a half-filled form', async ({
   const secondPage = await page.context().newPage();
   await secondPage.goto('/');
   await secondPage.getByText('Add your first child').waitFor();
-  await secondPage.reload();
 
   await expect(secondPage.locator(NEXT_VERSION_SELECTOR)).toHaveCount(0);
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Av');
