@@ -15,8 +15,8 @@ const extensions = [
 // A group also takes its modules' dependencies, unless an earlier group already has them.
 const chunkGroups = [
   { name: 'app', tags: ['$initial' as const] },
-  { name: 'sign-in', test: /screens[\\/]sign-in/ },
-  { name: 'home', test: /screens[\\/]home/ },
+  { name: 'sign-in', test: /[\\/]SignInScreen\.tsx$/ },
+  { name: 'home', test: /[\\/]HomeScreen\.tsx$/ },
   { name: 'screens', test: /src[\\/]screens/ },
 ];
 

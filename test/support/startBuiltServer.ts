@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 
 /** Relative to the repository root, from which every test command runs. */
 export const BUILD_DIRECTORY = 'server/dist';
@@ -21,10 +22,16 @@ export interface BuiltServer {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
+/** Returns the flags that `npm start` passes to Node. */
+function readNodeFlags(): string[] {
+  const { scripts } = JSON.parse(readFileSync('package.json', 'utf8'));
+  return scripts.start.match(/--\S+/g) ?? [];
+}
+
 /** Starts the production build as a child process on a free loopback port. */
 export async function startBuiltServer(options: BuiltServerOptions): Promise<BuiltServer> {
   const entryPath = `${options.buildDirectory ?? BUILD_DIRECTORY}/main.js`;
-  const child = spawn(process.execPath, [entryPath], {
+  const child = spawn(process.execPath, [...readNodeFlags(), entryPath], {
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...process.env,
