@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { issuePairingCode } from '../../dev/api/familyMembers';
 import { enterPin, handOver, PIN } from '../support/childView';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getScreenTitle, getText } from '../support/locators';
@@ -126,4 +127,19 @@ test('a device that is locked to a deleted child can still be unlocked', async (
   await getButton(page, 'For grown-ups').click();
   await enterPin(page, PIN);
   await expect(getText(page, 'Add your first child')).toBeVisible();
+});
+
+test("a child's own device has no PIN to enter or reset", async ({ family, openDevice }) => {
+  const ava = await family.addChild('Ava');
+  const tablet = await openDevice();
+  await getButton(tablet, /^Connect a child's device/).click();
+  await getField(tablet, 'Code').fill(await issuePairingCode(family, ava.id));
+  await getButton(tablet, 'Connect').click();
+
+  await expect(getScreenTitle(tablet)).toHaveText('Hi, Ava');
+  await expect(getButton(tablet, 'For grown-ups')).toHaveCount(0);
+  for (const path of ['/unlock', '/unlock/forgotten']) {
+    await tablet.goto(path);
+    await expect(getText(tablet, 'This device has no PIN.')).toBeVisible();
+  }
 });
