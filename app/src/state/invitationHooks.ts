@@ -31,6 +31,7 @@ export function useSentInvitations() {
 
 export function useSendInvitation() {
   const api = useApi();
+  const syncNow = useSyncNow();
   return useMutation({
     mutationFn: (email: string) =>
       api.request({
@@ -40,6 +41,8 @@ export function useSendInvitation() {
         schema: sentInvitationSchema,
       }),
     onSuccess: useRefreshInvitations(),
+    // The 503 of a failed mail marks the device as offline, until a request succeeds.
+    onError: () => void syncNow(),
   });
 }
 

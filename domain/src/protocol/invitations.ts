@@ -4,6 +4,10 @@ import { emailSchema } from './auth';
 
 export const INVITATION_LIFETIME_DAYS = 7;
 
+/** The message for status 503, which the app's API client otherwise reports as unreachable. */
+export const INVITATION_MAIL_FAILED_MESSAGE =
+  "Can't send the invitation right now. Check the address and try again";
+
 export const invitationRequestSchema = z.object({ email: emailSchema });
 
 /** An invitation as the owner sees it. It is the same whether or not `email` has an account. */

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { refuseAtLimit } from '@bank/domain/changes/refusal';
-import { INVITATION_LIFETIME_DAYS, type SentInvitation } from '@bank/domain/protocol/invitations';
+import {
+  INVITATION_LIFETIME_DAYS,
+  INVITATION_MAIL_FAILED_MESSAGE,
+  type SentInvitation,
+} from '@bank/domain/protocol/invitations';
 import { consumeAttempt, refundAttempt } from '../attempts/attemptLimits';
 import { withFamilyLock } from '../bank/withFamilyLock';
 import { DAY_MS } from '../clock';
@@ -84,10 +88,7 @@ async function sendInvitationMail(
   } catch (error) {
     context.log.error({ err: error }, 'Sending an invitation failed; check SMTP_URL and MAIL_FROM');
     await refundAttempt(context, MAILS_PER_RECIPIENT, recipientKey);
-    throw new HttpError(
-      503,
-      "Can't send the invitation right now. Check the address and try again",
-    );
+    throw new HttpError(503, INVITATION_MAIL_FAILED_MESSAGE);
   }
 }
 

@@ -1,6 +1,10 @@
 import { emailSchema } from '@bank/domain/protocol/auth';
-import { INVITATION_LIFETIME_DAYS } from '@bank/domain/protocol/invitations';
+import {
+  INVITATION_LIFETIME_DAYS,
+  INVITATION_MAIL_FAILED_MESSAGE,
+} from '@bank/domain/protocol/invitations';
 import { useState } from 'react';
+import { hasStatus } from '../../api/ApiError';
 import type { ScreenProps } from '../../navigation/ScreenProps';
 import { useSendInvitation } from '../../state/invitationHooks';
 import { useSession } from '../../state/sessionHooks';
@@ -26,7 +30,8 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
         showSnackbar({ message: 'Invitation sent' });
         if (navigation.isFocused()) navigation.goBack();
       } catch (error) {
-        setErrorMessage((error as Error).message);
+        const isMailFailure = hasStatus(error, 503);
+        setErrorMessage(isMailFailure ? INVITATION_MAIL_FAILED_MESSAGE : (error as Error).message);
       }
     },
   });

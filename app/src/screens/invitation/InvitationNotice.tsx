@@ -28,7 +28,7 @@ export function InvitationNotice() {
   return (
     <Notice
       title={`${inviterEmail} invited you to ${bankName}`}
-      message={`You can't join, because you already have a bank. Nothing here has changed. To switch, ${steps}, then ask for a new invitation.`}
+      message={`You can't join, because you already have a bank. Nothing here has changed. If you know them and want to switch, ${steps}, then ask for a new invitation.`}
     >
       <Button
         variant="outlined"
