@@ -1,5 +1,5 @@
 import { findFamily } from '@bank/domain/bank/queries';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { v7 as createId } from 'uuid';
 import { flushPromises } from '../support/flushPromises';
 import { CODE, EMAIL, type MemoryServer } from '../support/MemoryServer';

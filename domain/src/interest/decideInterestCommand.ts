@@ -67,7 +67,7 @@ function decideCorrection(bank: Bank, change: unknown, context: InterestContext)
 }
 
 /** Lists those of `accountIds` whose `month` is closed: the body of a 409 reply. */
-export function listCalculatedAccountIds(
+function listCalculatedAccountIds(
   bank: Bank,
   accountIds: readonly string[],
   month: Month,

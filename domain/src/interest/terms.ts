@@ -20,7 +20,7 @@ export interface InterestTerms {
   roundingScale: Scale;
 }
 
-export function applyTeachingRate(
+function applyTeachingRate(
   terms: InterestTerms,
   teachingRate: number,
   capMills: Mills | null,
