@@ -2,7 +2,6 @@
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
-  '@shopify/flash-list',
   '@noble/hashes',
   '@exodus/bytes',
   'color(-[a-z]+)?',
@@ -23,7 +22,6 @@ export function createPhoneJestConfig(platform) {
     displayName: platform,
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     testMatch: ['<rootDir>/test/flows/**/*.test.tsx'],
-    setupFiles: ['@shopify/flash-list/jestSetup'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   };

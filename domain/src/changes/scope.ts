@@ -31,7 +31,7 @@ export const EMPTY_SCOPE: BankScope = {
 };
 
 /** As `afterDay`, selects an account's whole history. */
-export const BEFORE_ALL_DAYS = addDays(LIMITS.earliestDay, -1);
+const BEFORE_ALL_DAYS = addDays(LIMITS.earliestDay, -1);
 
 const DAY_FIELDS = ['date', 'boughtOn', 'decidedOn', 'nextPayday'];
 
