@@ -90,7 +90,7 @@ test('a child sees where the money came from', async ({ family, openDevice }) =>
 test('What if? and Guess first work offline and change no data', async ({ family, openDevice }) => {
   await seedGrownSavings(family);
   const page = await openChildScreen(family, openDevice);
-  await getButton(page, 'What if?').click();
+  await getButton(page, /^What if/).click();
   const amount = page.getByTestId('chart-amount');
   await amount.waitFor();
   await goOffline(page);
@@ -120,7 +120,7 @@ test('a touch that scrolls the page moves no slider and no read-out', async ({
 }) => {
   await seedNewSavings(family);
   const page = await openChildScreen(family, openDevice);
-  await getButton(page, 'What if?').click();
+  await getButton(page, /^What if/).click();
 
   for (const name of ['Chart of my Savings', 'I save each week']) {
     const control = getSlider(page, name);

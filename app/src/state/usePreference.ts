@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import type { Outcome } from '../session/outcome';
 import { useClient, useEngineState } from './StateProvider';
 
-type PreferenceName = `simpleMode/${string}` | `celebrated/${string}`;
+type PreferenceName = `simpleMode/${string}` | `celebrated/${string}` | 'nextStepsHidden';
 
 /** A flag that is stored on this device only, and is off by default. */
 export function usePreference(

@@ -15,7 +15,7 @@ export function Columns({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xxl },
+  row: { flexDirection: 'row', gap: spacing.xxl },
   stack: { gap: spacing.lg },
   column: { flex: 1 },
 });

@@ -43,7 +43,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: 64, padding: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 72, padding: spacing.xs },
   titles: { flex: 1, padding: spacing.xs },
   titlesWithoutBack: { paddingStart: spacing.md },
 });

@@ -58,25 +58,25 @@ async function handOver() {
 
 describe('the story chart', () => {
   test('has a money axis and a date axis', async () => {
-    const chart = await openChart("My money's story", STORY_CHART);
+    const chart = await openChart(/^My money's story/, STORY_CHART);
     expect(listAxisLabels(chart)).toEqual(expect.arrayContaining(['€0', '€100', 'May', 'Jun']));
   });
 
   test('reads out the day under a horizontal drag', async () => {
-    const chart = await openChart("My money's story", STORY_CHART);
+    const chart = await openChart(/^My money's story/, STORY_CHART);
     dragOnChart(chart, { deltaX: -30, deltaY: 2 });
     expect(screen.getByTestId('chart-amount')).toHaveTextContent('€110.00');
   });
 
   test('leaves a vertical drag to the scroll view', async () => {
-    const chart = await openChart("My money's story", STORY_CHART);
+    const chart = await openChart(/^My money's story/, STORY_CHART);
     dragOnChart(chart, { deltaX: -10, deltaY: 60 });
     expect(chart.props.onResponderTerminationRequest()).toBe(true);
     expect(screen.getByTestId('chart-amount')).toHaveTextContent('€121.00');
   });
 
   test('lets a screen reader step through its days', async () => {
-    const chart = await openChart("My money's story", STORY_CHART);
+    const chart = await openChart(/^My money's story/, STORY_CHART);
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
     expect(chart).toHaveAccessibilityValue({
       text: '14 Jun 2025: Interest on interest €1.00, Interest €20.00, What I put in €100.00',
@@ -85,7 +85,7 @@ describe('the story chart', () => {
 });
 
 test('the native slider redraws the What if? chart', async () => {
-  const chart = await openChart('What if?', WHAT_IF_CHART);
+  const chart = await openChart(/^What if/, WHAT_IF_CHART);
   const nativeSlider = screen
     .getByRole('adjustable', { name: 'I wait for' })
     .find((node) => node.type === 'RNCSlider');

@@ -3,6 +3,7 @@ import { useState, useTransition } from 'react';
 import { useChildLock } from '../../state/childLockHooks';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { NotFoundScreen } from '../../ui/NotFoundScreen';
 import { Screen } from '../../ui/Screen';
@@ -36,10 +37,10 @@ export function ResetPinScreen() {
   if (!isCodeSent) {
     return (
       <Screen {...screenProps} actions={<Button label="Send code" {...sendProps} />}>
-        <AppText>
-          We will e-mail a code to the grown-up who is signed in. It unlocks the app and removes the
-          old PIN.
-        </AppText>
+        <EmptyState
+          title="Unlock by e-mail"
+          message="We will e-mail a code to the grown-up who is signed in. It unlocks the app and removes the old PIN."
+        />
       </Screen>
     );
   }

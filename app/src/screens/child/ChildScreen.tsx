@@ -11,7 +11,8 @@ import { Screen } from '../../ui/Screen';
 import { ChildTheme } from '../../ui/theme/ChildTheme';
 import { spacing } from '../../ui/theme/tokens';
 import { AccountTile } from './AccountTile';
-import { ChildLinks } from './ChildLinks';
+import { EarningLinks } from './EarningLinks';
+import { LearningLinks } from './LearningLinks';
 import { TotalCard } from './TotalCard';
 
 export function ChildScreen({ navigation, route }: ScreenProps<'Child'>) {
@@ -42,19 +43,20 @@ export function ChildScreen({ navigation, route }: ScreenProps<'Child'>) {
         }
       >
         <Columns>
-          <View style={styles.balances}>
-            <TotalCard childId={childId} />
-            <View style={styles.tiles}>
-              {listChildLedgers(bank, childId).map(({ account }) => (
-                <AccountTile
-                  key={account.id}
-                  account={account}
-                  onPress={() => navigation.navigate('Account', { accountId: account.id })}
-                />
-              ))}
-            </View>
+          <TotalCard childId={childId} />
+          <View style={styles.tiles}>
+            {listChildLedgers(bank, childId).map(({ account }) => (
+              <AccountTile
+                key={account.id}
+                account={account}
+                onPress={() => navigation.navigate('Account', { accountId: account.id })}
+              />
+            ))}
           </View>
-          <ChildLinks child={child} />
+        </Columns>
+        <Columns>
+          <EarningLinks child={child} />
+          <LearningLinks child={child} />
         </Columns>
       </Screen>
     </ChildTheme>
@@ -62,6 +64,11 @@ export function ChildScreen({ navigation, route }: ScreenProps<'Child'>) {
 }
 
 const styles = StyleSheet.create({
-  balances: { gap: spacing.md },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tiles: {
+    flexGrow: 1,
+    alignContent: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+  },
 });

@@ -14,10 +14,8 @@ export function TotalCard({ childId }: { childId: string }) {
   const { colors } = useAppTheme();
   return (
     <LeafCard tinted style={styles.card}>
-      <View>
-        <AppText tone="muted">Total</AppText>
-        <AmountText mills={getChildTotalMills(bank, childId)} size="hero" />
-      </View>
+      <AppText variant="label">Total</AppText>
+      <AmountText mills={getChildTotalMills(bank, childId)} size="hero" />
       <View style={styles.interest}>
         <Icon path={mdiWhiteBalanceSunny} size={20} color={colors.interest} />
         <View style={styles.interestText}>
@@ -30,7 +28,7 @@ export function TotalCard({ childId }: { childId: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xl, gap: spacing.md },
+  card: { flexGrow: 1 },
   interest: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   interestText: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   interestLabel: { flexShrink: 1 },

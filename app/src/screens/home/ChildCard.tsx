@@ -1,6 +1,7 @@
 import type { Child } from '@bank/domain/family/child';
 import { getBalanceMills, type Account } from '@bank/domain/ledger/account';
 import type { Mills } from '@bank/domain/money/mills';
+import { mdiChevronRight } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,8 +12,10 @@ import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { ChildAvatar } from '../../ui/ChildAvatar';
 import { useFormat } from '../../ui/FormatContext';
+import { Icon } from '../../ui/Icon';
 import { LeafCard } from '../../ui/LeafCard';
 import { ChildTheme } from '../../ui/theme/ChildTheme';
+import { useAppTheme } from '../../ui/theme/theme';
 import { leafShape, spacing } from '../../ui/theme/tokens';
 
 interface ChildCardProps {
@@ -24,6 +27,7 @@ interface ChildCardProps {
 /** Memoised, so that a save renders only the card of the child whose balance changed. */
 export const ChildCard = memo(function ChildCard({ child, everyday, totalMills }: ChildCardProps) {
   const navigation = useNavigation();
+  const { colors } = useAppTheme();
   const { formatMoney } = useFormat();
   const spendable = formatMoney(getBalanceMills(everyday));
   const accountId = everyday.id;
@@ -34,7 +38,6 @@ export const ChildCard = memo(function ChildCard({ child, everyday, totalMills }
         <TouchableRipple
           borderless
           role="button"
-
           onPress={() => navigation.navigate('Child', { childId: child.id })}
           style={styles.summary}
         >
@@ -49,6 +52,7 @@ export const ChildCard = memo(function ChildCard({ child, everyday, totalMills }
                 <AppText variant="secondary">Can spend {spendable}</AppText>
               </View>
             </View>
+            <Icon path={mdiChevronRight} color={colors.onSurfaceVariant} />
           </>
         </TouchableRipple>
         <View style={styles.actions}>
@@ -91,8 +95,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.xs,
     padding: spacing.lg,
+    paddingEnd: spacing.sm,
     paddingBottom: spacing.sm,
   },
   text: {
@@ -101,6 +106,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    paddingStart: spacing.sm,
   },
   name: { flexShrink: 1 },
   amounts: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },

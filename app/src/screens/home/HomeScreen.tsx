@@ -12,6 +12,7 @@ import { OutboxNotices } from '../refusals/OutboxNotices';
 import { WaitingRequests } from '../requests/WaitingRequests';
 import { ChildCard } from './ChildCard';
 import { HomeActions } from './HomeActions';
+import { NextSteps } from './NextSteps';
 
 const MIN_CARD_WIDTH = 340;
 
@@ -53,6 +54,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           );
         })}
       </Grid>
+      <NextSteps />
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ export function SettingsScreen() {
                 {(field) => (
                   <SwitchRow
                     label="Pay interest automatically"
-                    description="Each month is paid three days after it ends, so that offline phones can report first."
+                    description="On the 4th of each month, for the month before."
                     value={field.state.value}
                     onChange={field.handleChange}
                   />

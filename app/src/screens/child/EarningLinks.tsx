@@ -1,26 +1,22 @@
 import { listOpenGoals } from '@bank/domain/bank/queries';
 import type { Child } from '@bank/domain/family/child';
 import { formatRate } from '@bank/domain/interest/rate';
-import {
-  mdiBookOpenPageVariantOutline,
-  mdiCalendarStar,
-  mdiFlagVariantOutline,
-  mdiSchoolOutline,
-  mdiTelescope,
-} from '@mdi/js';
+import { mdiBroom, mdiFlagVariantOutline, mdiSchoolOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useBank } from '../../state/bankHooks';
 import { useFormat } from '../../ui/FormatContext';
 import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { PocketMoneyRow } from '../pocket-money/PocketMoneyRow';
 
-/** The parent's links from the Child screen to the simulator. */
-export function SimulatorRows({ child }: { child: Child }) {
+export function EarningLinks({ child }: { child: Child }) {
   const { navigate } = useNavigation();
   const { formatMonth } = useFormat();
   const { id: childId, teachingRate, teachingFrom } = child;
   const [firstGoal] = listOpenGoals(useBank(), childId);
   return (
-    <>
+    <Section title="Earn and save" gap="none">
+      <PocketMoneyRow childId={childId} />
       <ListRow
         icon={mdiSchoolOutline}
         title="Teaching rate"
@@ -38,20 +34,11 @@ export function SimulatorRows({ child }: { child: Child }) {
         onPress={() => navigate('Goals', { childId })}
       />
       <ListRow
-        icon={mdiBookOpenPageVariantOutline}
-        title="My money's story"
-        onPress={() => navigate('Story', { childId })}
+        icon={mdiBroom}
+        title="Jobs"
+        description="Ways to earn a little more"
+        onPress={() => navigate('Jobs')}
       />
-      <ListRow
-        icon={mdiCalendarStar}
-        title="This month"
-        onPress={() => navigate('ThisMonth', { childId })}
-      />
-      <ListRow
-        icon={mdiTelescope}
-        title="What if?"
-        onPress={() => navigate('WhatIf', { childId })}
-      />
-    </>
+    </Section>
   );
 }
