@@ -1,6 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 import { useAppTheme } from './theme/theme';
 import { textStyles } from './theme/tokens';
+import { useScaledTextStyle } from './useScaledTextStyle';
 
 const colourNamesByTone = {
   default: 'onSurface',
@@ -24,5 +25,6 @@ export function AppText({ variant = 'body', tone, style, ...textProps }: AppText
   const { colors } = useAppTheme();
   const defaultTone = variant === 'secondary' ? 'muted' : 'default';
   const color = colors[colourNamesByTone[tone ?? defaultTone]];
-  return <Text {...textProps} style={[textStyles[variant], { color }, style]} />;
+  const scaledStyle = useScaledTextStyle([textStyles[variant], { color }, style], textProps);
+  return <Text {...textProps} style={scaledStyle} />;
 }

@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import type { ChoiceProps } from './ChoiceProps';
 import { useAppTheme } from './theme/theme';
 import { layout, spacing } from './theme/tokens';
+import { useRadioGroup } from './useRadioGroup';
 
 /** A radio group when `value` is set. Without `value`, each chip is a button, as for suggestions. */
 export function Chips<Value extends string>({
@@ -15,19 +16,20 @@ export function Chips<Value extends string>({
 }: ChoiceProps<Value>) {
   const { colors } = useAppTheme();
   const isRadioGroup = value !== undefined;
+  const values = options.map((option) => option.value);
+  const getRadioProps = useRadioGroup(values, value, onChange);
   return (
     <View role={isRadioGroup ? 'radiogroup' : 'group'} aria-label={label} style={styles.group}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const backgroundColor = isSelected ? colors.primary : colors.surfaceVariant;
+        const buttonProps = { role: 'button', onPress: () => onChange(option.value) } as const;
         return (
           <TouchableRipple
             key={option.value}
             borderless
-            role={isRadioGroup ? 'radio' : 'button'}
-            aria-checked={isRadioGroup ? isSelected : undefined}
+            {...(isRadioGroup ? getRadioProps(option.value) : buttonProps)}
             disabled={disabled}
-            onPress={() => onChange(option.value)}
             style={[styles.chip, { backgroundColor }]}
           >
             <AppText style={{ color: isSelected ? colors.onPrimary : colors.onSurface }}>

@@ -1,12 +1,14 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { layout, spacing } from './theme/tokens';
+import { useFontScale } from './useFontScale';
 
 /** Equal cells in as many columns as fit. It must span the full content width of a screen. */
 export function Grid({ minItemWidth, children }: { minItemWidth: number; children: ReactNode }) {
   const window = useWindowDimensions();
+  const fontScale = useFontScale();
   const contentWidth = Math.min(window.width, layout.contentMaxWidth) - 2 * spacing.lg;
-  const columnCount = Math.max(1, Math.floor(contentWidth / (minItemWidth * window.fontScale)));
+  const columnCount = Math.max(1, Math.floor(contentWidth / (minItemWidth * fontScale)));
   const cellStyle = [styles.cell, { width: `${100 / columnCount}%` as const }];
   return (
     <View style={styles.grid}>

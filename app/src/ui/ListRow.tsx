@@ -1,11 +1,12 @@
 import { mdiChevronRight } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useAppTheme } from './theme/theme';
 import { layout, spacing } from './theme/tokens';
+import { useFontScale } from './useFontScale';
 
 /** With less room than this for the text, `trailing` wraps below it. */
 const MIN_TEXT_WIDTH = 120;
@@ -35,7 +36,7 @@ export function ListRow({
   children,
 }: ListRowProps) {
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasChevron = onPress !== undefined && trailing === undefined;
   const content = (
     <View style={[styles.row, { borderBottomColor: colors.outlineVariant }]}>

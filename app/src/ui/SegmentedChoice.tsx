@@ -5,6 +5,7 @@ import type { ChoiceProps } from './ChoiceProps';
 import { Icon } from './Icon';
 import { useAppTheme } from './theme/theme';
 import { layout, spacing } from './theme/tokens';
+import { useRadioGroup } from './useRadioGroup';
 
 export function SegmentedChoice<Value extends string>({
   label,
@@ -14,6 +15,8 @@ export function SegmentedChoice<Value extends string>({
   disabled,
 }: ChoiceProps<Value>) {
   const { colors } = useAppTheme();
+  const values = options.map((option) => option.value);
+  const getRadioProps = useRadioGroup(values, value, onChange);
   return (
     <View
       role="radiogroup"
@@ -27,10 +30,8 @@ export function SegmentedChoice<Value extends string>({
           <TouchableRipple
             key={option.value}
             borderless
-            role="radio"
-            aria-checked={isSelected}
+            {...getRadioProps(option.value)}
             disabled={disabled}
-            onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
           >
             <>

@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { useAppTheme } from './theme/theme';
 import { layout, spacing, textStyles } from './theme/tokens';
+import { useScaledTextStyle } from './useScaledTextStyle';
 
 export interface TextBoxProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   prefix?: string;
@@ -33,6 +34,10 @@ export function TextBox({
   const validBorderColour = isFocused ? colors.primary : colors.outline;
   const borderColor = error === undefined ? validBorderColour : colors.error;
   const backgroundColor = inputProps.editable === false ? colors.surfaceVariant : colors.surface;
+  const inputStyle = useScaledTextStyle(
+    [styles.input, large && styles.largeInput, { color: colors.onSurface }],
+    inputProps,
+  );
 
   return (
     <FieldFrame label={label} hint={hint} error={error} messageId={messageId}>
@@ -59,7 +64,7 @@ export function TextBox({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, large && styles.largeInput, { color: colors.onSurface }]}
+          style={inputStyle}
         />
         {suffix !== undefined && (
           <AppText tone="muted" style={styles.suffix}>

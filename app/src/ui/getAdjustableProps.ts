@@ -1,4 +1,5 @@
 import type { AccessibilityActionEvent } from 'react-native';
+import type { KeyEvent } from './KeyEvent';
 
 interface Adjustable {
   label: string;
@@ -6,11 +7,6 @@ interface Adjustable {
   index: number;
   maxIndex: number;
   onChange: (index: number) => void;
-}
-
-interface KeyEvent {
-  nativeEvent: { key: string };
-  preventDefault: () => void;
 }
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

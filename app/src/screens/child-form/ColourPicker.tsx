@@ -6,6 +6,9 @@ import { FieldFrame } from '../../ui/FieldFrame';
 import { Icon } from '../../ui/Icon';
 import { getSymbolColourOn } from '../../ui/theme/colour';
 import { smallLeafShape, spacing } from '../../ui/theme/tokens';
+import { useRadioGroup } from '../../ui/useRadioGroup';
+
+const HEX_VALUES = CHILD_COLOURS.map(({ hex }) => hex);
 
 export function ColourPicker({
   value,
@@ -15,6 +18,7 @@ export function ColourPicker({
   onChange: (colour: string) => void;
 }) {
   const selected = CHILD_COLOURS.find(({ hex }) => hex === value.toLowerCase());
+  const getRadioProps = useRadioGroup(HEX_VALUES, selected?.hex, onChange);
   return (
     <FieldFrame label="Colour" hint={selected?.name}>
       <View role="radiogroup" aria-label="Colour" style={styles.swatches}>
@@ -22,10 +26,8 @@ export function ColourPicker({
           <TouchableRipple
             key={colour.hex}
             borderless
-            role="radio"
+            {...getRadioProps(colour.hex)}
             aria-label={colour.name}
-            aria-checked={colour === selected}
-            onPress={() => onChange(colour.hex)}
             style={[styles.swatch, { backgroundColor: colour.hex }]}
           >
             <>

@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { LeafCard } from '../../ui/LeafCard';
 import { useAppTheme } from '../../ui/theme/theme';
 import { spacing } from '../../ui/theme/tokens';
+import { useFontScale } from '../../ui/useFontScale';
 
 const MIN_WIDTH = 88;
 
@@ -15,7 +16,7 @@ interface ActivityTileProps {
 
 export function ActivityTile({ icon, label, onPress }: ActivityTileProps) {
   const { colors } = useAppTheme();
-  const minWidth = MIN_WIDTH * useWindowDimensions().fontScale;
+  const minWidth = MIN_WIDTH * useFontScale();
   return (
     <LeafCard tinted onPress={onPress} style={[styles.tile, { minWidth }]}>
       <Icon path={icon} size={32} color={colors.primary} />

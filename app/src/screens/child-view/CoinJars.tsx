@@ -2,7 +2,7 @@ import type { AccountType } from '@bank/domain/ledger/account';
 import { type CoinJar, getCoinJars } from '@bank/domain/simulator/coinJars';
 import { mdiBasketOutline, mdiSprout } from '@mdi/js';
 import { useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBank } from '../../state/bankHooks';
 import { AmountText } from '../../ui/AmountText';
 import { AppText } from '../../ui/AppText';
@@ -12,6 +12,7 @@ import { Icon } from '../../ui/Icon';
 import { LeafCard } from '../../ui/LeafCard';
 import { useAppTheme } from '../../ui/theme/theme';
 import { spacing } from '../../ui/theme/tokens';
+import { useFontScale } from '../../ui/useFontScale';
 import { CoinJarPicture, CoinPicture } from './CoinJarPicture';
 
 const JAR_LABELS = {
@@ -61,7 +62,7 @@ export function CoinJars({ childId }: { childId: string }) {
 function LabelledJar({ type, jar }: { type: AccountType; jar: CoinJar }) {
   const { colors } = useAppTheme();
   const { formatMoney } = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { icon, name } = JAR_LABELS[type];
   return (
     <View

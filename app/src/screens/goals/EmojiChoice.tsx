@@ -5,6 +5,7 @@ import { AppText } from '../../ui/AppText';
 import { FieldFrame } from '../../ui/FieldFrame';
 import { useAppTheme } from '../../ui/theme/theme';
 import { smallLeafShape, spacing } from '../../ui/theme/tokens';
+import { useRadioGroup } from '../../ui/useRadioGroup';
 
 const LABEL = 'Picture';
 const OPTION_SIZE = 52;
@@ -45,6 +46,7 @@ export function EmojiChoice({
 }) {
   const { colors } = useAppTheme();
   const selectedStyle = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
+  const getRadioProps = useRadioGroup(Object.keys(NAMES_BY_EMOJI), value, onChange);
   return (
     <FieldFrame label={LABEL}>
       <View role="radiogroup" aria-label={LABEL} style={styles.options}>
@@ -52,10 +54,8 @@ export function EmojiChoice({
           <TouchableRipple
             key={emoji}
             borderless
-            role="radio"
+            {...getRadioProps(emoji)}
             aria-label={name}
-            aria-checked={emoji === value}
-            onPress={() => onChange(emoji)}
             style={[
               styles.option,
               { backgroundColor: colors.surface },

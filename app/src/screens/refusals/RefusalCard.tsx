@@ -111,7 +111,7 @@ export function RefusalCard({ refused: { change, refusal } }: { refused: Refused
         options={listChildren(bank)}
         onSelect={(child) => submitReplacement(createMoveEdit(bank, change, child.id))}
         onDismiss={() => setIsChildPickerOpen(false)}
-      />{' '}
+      />
     </LeafCard>
   );
 }

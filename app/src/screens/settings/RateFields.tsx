@@ -1,12 +1,13 @@
 import { hasLowSavingsRate } from '@bank/domain/family/family';
 import { annualRateSchema, parseRate } from '@bank/domain/interest/rate';
 import { useStore } from '@tanstack/react-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { withFieldGroup } from '../../ui/form/useAppForm';
 import { getSchemaError } from '../../ui/form/validators';
 import { Notice } from '../../ui/Notice';
 import { spacing } from '../../ui/theme/tokens';
+import { useFontScale } from '../../ui/useFontScale';
 
 const RATES = [
   { name: 'everydayRate', label: 'Everyday rate' },
@@ -29,7 +30,7 @@ export const RateFields = withFieldGroup({
         savingsRate: parseRate(values.savingsRate),
       }),
     );
-    const { fontScale } = useWindowDimensions();
+    const fontScale = useFontScale();
     const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
     return (
       <>

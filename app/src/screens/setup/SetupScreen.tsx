@@ -7,6 +7,7 @@ import { useCreateId, useDevice } from '../../state/deviceHooks';
 import { useEdits } from '../../state/useEdits';
 import { AppText } from '../../ui/AppText';
 import { useAppForm } from '../../ui/form/useAppForm';
+import { useUnloadGuard } from '../../ui/form/useUnloadGuard';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -38,6 +39,7 @@ export function SetupScreen() {
       if (!result.ok) setErrorMessage(result.message);
     },
   });
+  useUnloadGuard(form);
 
   return (
     <InvitationGate>

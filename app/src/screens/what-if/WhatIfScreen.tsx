@@ -1,6 +1,5 @@
 import type { Child } from '@bank/domain/family/child';
 import { mdiEyeOutline, mdiHelpCircleOutline } from '@mdi/js';
-import { useWindowDimensions } from 'react-native';
 import type { ScreenProps } from '../../navigation/ScreenProps';
 import { Button } from '../../ui/Button';
 import { WhatIfChart } from '../../ui/charts/WhatIfChart';
@@ -8,6 +7,7 @@ import { Columns } from '../../ui/Columns';
 import { IconButton } from '../../ui/IconButton';
 import { LeafCard } from '../../ui/LeafCard';
 import { Screen } from '../../ui/Screen';
+import { useFontScale } from '../../ui/useFontScale';
 import { ChildScope } from '../child-view/ChildScope';
 import { GuessQuestion } from './GuessQuestion';
 import { GuessResult } from './GuessResult';
@@ -81,7 +81,7 @@ function WhatIfView({ child, startsWithGuess }: { child: Child; startsWithGuess:
 
 /** Drops its label where large text would leave the header no room for the title. */
 function GuessButton({ onPress }: { onPress: () => void }) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const buttonProps = { icon: mdiHelpCircleOutline, label: 'Guess first', onPress };
   if (fontScale > MAX_LABELLED_FONT_SCALE) return <IconButton {...buttonProps} />;
   return <Button variant="text" compact {...buttonProps} />;

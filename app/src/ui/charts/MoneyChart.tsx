@@ -6,11 +6,12 @@ import {
   listMoneyTicks,
 } from '@bank/domain/simulator/chartLayout';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { findNearestIndex } from '../findNearestIndex';
 import { type Format, useFormat } from '../FormatContext';
 import { getAdjustableProps } from '../getAdjustableProps';
+import { useFontScale } from '../useFontScale';
 import { useIsWide } from '../useIsWide';
 import { useScrubGesture } from '../useScrubGesture';
 import { AXIS_LABEL_GAP, ChartAxes } from './ChartAxes';
@@ -48,7 +49,7 @@ export function MoneyChart(props: MoneyChartProps) {
   const { label, days, maxMills, selectedIndex, onSelect, onTouchAmount, children } = props;
   const format = useFormat();
   const formatMoneyLabel = useMemo(() => createAxisMoneyFormatter(format), [format]);
-  const fontSize = AXIS_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
+  const fontSize = AXIS_FONT_SIZE * Math.min(useFontScale(), MAX_AXIS_FONT_SCALE);
   const height = useIsWide() ? WIDE_HEIGHT : NARROW_HEIGHT;
   const [width, setWidth] = useState(0);
 

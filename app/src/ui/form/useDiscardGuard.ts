@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useStore, type AnyFormApi } from '@tanstack/react-form';
 import { useRef } from 'react';
 import { useConfirm } from '../ConfirmProvider';
+import { useUnloadGuard } from './useUnloadGuard';
 
 /**
  * Asks for confirmation before the screen is removed while `form` differs from its default values.
@@ -14,6 +15,7 @@ export function useDiscardGuard(form: AnyFormApi): () => void {
   const isDisabledRef = useRef(false);
   const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
 
+  useUnloadGuard(form);
   usePreventRemove(hasChanges, async ({ data }) => {
     const canLeave =
       isDisabledRef.current ||
