@@ -5,6 +5,7 @@ const APP_DIRECTORY = path.resolve(__dirname, '..');
 const APP_GRADLE = 'android/app/build.gradle';
 const ANDROID_MAIN = 'android/app/src/main';
 const XCODE_PROJECT = 'ios/ChildrenSavings.xcodeproj/project.pbxproj';
+const APP_DELEGATE = 'ios/ChildrenSavings/AppDelegate.swift';
 const INFO_PLIST = 'ios/ChildrenSavings/Info.plist';
 
 function readAppFile(relativePath: string) {
@@ -27,12 +28,12 @@ test.each([
   expect(paths.filter((referencedPath) => !existsSync(referencedPath))).toEqual([]);
 });
 
-test.each([
-  `${ANDROID_MAIN}/java/app/childrensavings/MainActivity.kt`,
-  'ios/ChildrenSavings/AppDelegate.swift',
-])('%s starts the component that app.json names', (file) => {
-  expect(readAppFile(file)).toContain(`"${name}"`);
-});
+test.each([`${ANDROID_MAIN}/java/app/childrensavings/MainActivity.kt`, APP_DELEGATE])(
+  '%s starts the component that app.json names',
+  (file) => {
+    expect(readAppFile(file)).toContain(`"${name}"`);
+  },
+);
 
 test.each([`${ANDROID_MAIN}/res/values/strings.xml`, INFO_PLIST])(
   '%s has the display name of app.json',
@@ -65,4 +66,13 @@ test('iOS copies the font that Info.plist lists into the app', () => {
   const [, fontFile] = /UIAppFonts<\/key>\s*<array>\s*<string>(.+?)</.exec(readAppFile(INFO_PLIST));
 
   expect(readAppFile(XCODE_PROJECT)).toContain(`/* ${fontFile} in Resources */,`);
+});
+
+test('iOS declares the scene delegate that Info.plist names', () => {
+  const pattern = /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</;
+  const [, className] = pattern.exec(readAppFile(INFO_PLIST));
+
+  expect(readAppFile(APP_DELEGATE)).toContain(
+    `class ${className}: UIResponder, UIWindowSceneDelegate`,
+  );
 });
