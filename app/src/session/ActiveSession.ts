@@ -47,7 +47,8 @@ export class ActiveSession implements ApiClient {
     this.storage = new ScopedStorage(ports.storage, getUserPrefix(serverUrl, identity.actor.id));
     this.replica = new Replica(this.storage, ports, (view) => this.reportView(view));
     this.api = createApiClient(ports, serverUrl, accessToken);
-    this.syncLoop = new SyncLoop(ports.clock, () => synchronize(this, this.replica));
+    const syncApi: ApiClient = { request: (request) => this.sendSyncRequest(request) };
+    this.syncLoop = new SyncLoop(ports.clock, () => synchronize(syncApi, this.replica));
     this.live = new LiveConnection(ports, credentials, () => this.requestSync());
   }
 
@@ -72,16 +73,9 @@ export class ActiveSession implements ApiClient {
     return this.syncLoop.requestSync();
   }
 
-  async request<Result>(request: ApiRequest<Result>): Promise<Result> {
-    if (this.isClosed) throw new ApiError('unreachable');
-    try {
-      const result = await this.api.request(request);
-      this.report({ isOnline: true });
-      return result;
-    } catch (error) {
-      if (error instanceof ApiError) await this.handleApiError(error);
-      throw error;
-    }
+  /** One route can fail alone, as when mail is down, so a sync decides whether the app is offline. */
+  request<Result>(request: ApiRequest<Result>): Promise<Result> {
+    return this.sendRequest(request, () => void this.requestSync());
   }
 
   async setPreference(name: string, isOn: boolean): Promise<void> {
@@ -98,8 +92,28 @@ export class ActiveSession implements ApiClient {
     this.cancelMinuteTimer?.();
   }
 
-  private async handleApiError({ kind, status }: ApiError): Promise<void> {
-    this.report({ isOnline: kind === 'refused' });
+  private sendSyncRequest<Result>(request: ApiRequest<Result>): Promise<Result> {
+    return this.sendRequest(request, () => this.report({ isOnline: false }));
+  }
+
+  private async sendRequest<Result>(
+    request: ApiRequest<Result>,
+    onUnreachable: () => void,
+  ): Promise<Result> {
+    if (this.isClosed) throw new ApiError('unreachable');
+    try {
+      const result = await this.api.request(request);
+      this.report({ isOnline: true });
+      return result;
+    } catch (error) {
+      if (error instanceof ApiError && error.kind === 'refused') await this.handleRefusal(error);
+      else onUnreachable();
+      throw error;
+    }
+  }
+
+  private async handleRefusal({ status }: ApiError): Promise<void> {
+    this.report({ isOnline: true });
     if (status === 401 && !this.isClosed) await this.listener.onUnauthorized();
   }
 

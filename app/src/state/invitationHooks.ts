@@ -31,7 +31,6 @@ export function useSentInvitations() {
 
 export function useSendInvitation() {
   const api = useApi();
-  const syncNow = useSyncNow();
   return useMutation({
     mutationFn: (email: string) =>
       api.request({
@@ -41,8 +40,6 @@ export function useSendInvitation() {
         schema: sentInvitationSchema,
       }),
     onSuccess: useRefreshInvitations(),
-    // The 503 of a failed mail marks the device as offline, until a request succeeds.
-    onError: () => void syncNow(),
   });
 }
 
