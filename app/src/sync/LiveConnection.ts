@@ -22,7 +22,11 @@ export class LiveConnection {
     this.disconnect();
     const { serverUrl, accessToken } = this.credentials;
     const socket = this.ports.openSocket(serverUrl.replace(/^http/, 'ws') + LIVE_PATH, {
-      onOpen: () => socket.send(JSON.stringify({ accessToken })),
+      onOpen: () => {
+        // Android ignores close() while a socket is connecting, so a replaced one can still open.
+        if (this.socket === socket) socket.send(JSON.stringify({ accessToken }));
+        else socket.close();
+      },
       onMessage: (text) => {
         this.failureCount = 0;
         if (text === LIVE_NUDGE) this.onNudge();

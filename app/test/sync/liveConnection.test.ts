@@ -48,3 +48,12 @@ test('stays closed after disconnecting', () => {
   clock.advanceTime(60_000);
   expect(sockets).toHaveLength(1);
 });
+
+test('closes a socket that opens after it was replaced, without sending the token', () => {
+  const { connection, sockets } = openConnection();
+  connection.connect();
+  sockets[0].close.mockClear();
+  sockets[0].onOpen();
+  expect(sockets[0].close).toHaveBeenCalledTimes(1);
+  expect(sockets[0].send).not.toHaveBeenCalled();
+});
