@@ -27,12 +27,14 @@ function createTypeOnlySchema<Schema extends z.ZodObject>(rowSchema: Schema) {
   return z.custom<z.infer<Schema>[]>((rows) => Array.isArray(rows) && rows.every(isRow));
 }
 
-const LARGE_TABLE_SCHEMAS = {
+const TYPE_ONLY_SCHEMAS = {
   transactions: createTypeOnlySchema(ROW_SCHEMAS.transactions),
   interestRuns: createTypeOnlySchema(ROW_SCHEMAS.interestRuns),
+  // The full schema would reject a `timeZone` that the server knows and this device does not.
+  families: createTypeOnlySchema(ROW_SCHEMAS.families),
 };
 
 /** A piece holds only the tables of which it has rows. */
-export const storedRowsSchema = tableRowsSchema.extend(LARGE_TABLE_SCHEMAS).partial();
+export const storedRowsSchema = tableRowsSchema.extend(TYPE_ONLY_SCHEMAS).partial();
 
-export const pulledPageSchema = pullResponseSchema.extend(LARGE_TABLE_SCHEMAS);
+export const pulledPageSchema = pullResponseSchema.extend(TYPE_ONLY_SCHEMAS);

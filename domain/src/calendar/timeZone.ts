@@ -1,32 +1,42 @@
 import type { Day } from './day';
+import { listZoneNames } from './timeZoneAliases';
+
+const DAY_FIELDS = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
 
 // Constructing an Intl formatter is far slower than calling one. Zone names are case-insensitive,
 // so lower-case keys bound the cache to the number of zones.
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const key = timeZone.toLowerCase();
-  let formatter = formattersByZone.get(key);
-  if (!formatter) {
-    const fields = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
-    formatter = new Intl.DateTimeFormat('en-US', { timeZone, ...fields });
-    formattersByZone.set(key, formatter);
+/** Returns undefined when the engine knows `timeZone` under none of its names. */
+function createFormatter(timeZone: string): Intl.DateTimeFormat | undefined {
+  for (const name of listZoneNames(timeZone)) {
+    try {
+      return new Intl.DateTimeFormat('en-US', { timeZone: name, ...DAY_FIELDS });
+    } catch {
+      // Intl reports an unknown zone name only by throwing.
+    }
   }
+  return undefined;
+}
+
+function findFormatter(timeZone: string): Intl.DateTimeFormat | undefined {
+  const key = timeZone.toLowerCase();
+  const formatter = formattersByZone.get(key) ?? createFormatter(timeZone);
+  if (formatter) formattersByZone.set(key, formatter);
   return formatter;
 }
 
 /** Accepts IANA names only: offsets such as `+01:00` work in some engines and throw in others. */
 export function isTimeZone(name: string): boolean {
-  if (!/^[a-z][\w+\-/]{0,63}$/i.test(name)) return false;
-  try {
-    getFormatter(name);
-    return true;
-  } catch {
-    return false;
-  }
+  return /^[a-z][\w+\-/]{0,63}$/i.test(name) && findFormatter(name) !== undefined;
 }
 
+/**
+ * A device whose zone database predates `timeZone` uses its own zone instead. The server stores
+ * only zones that it knows, and checks each change's date again.
+ */
 export function getDayInZone(epochMs: number, timeZone: string): Day {
-  const [month, day, year] = getFormatter(timeZone).format(epochMs).split('/');
+  const formatter = findFormatter(timeZone) ?? new Intl.DateTimeFormat('en-US', DAY_FIELDS);
+  const [month, day, year] = formatter.format(epochMs).split('/');
   return `${year}-${month}-${day}`;
 }
