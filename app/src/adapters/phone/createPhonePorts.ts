@@ -1,35 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import axios from 'axios';
 import { AppState, Platform } from 'react-native';
-import * as Keychain from 'react-native-keychain';
-import type {
-  Connectivity,
-  Ports,
-  ServerPolicy,
-  Signal,
-  StorageSignal,
-  TokenStore,
-} from '../../ports';
+import type { Connectivity, Ports, ServerPolicy, Signal, StorageSignal } from '../../ports';
 import { createSharedPorts } from '../createSharedPorts';
+import { keychainTokenStore } from './keychainTokenStore';
 import { phoneFiles } from './phoneFiles';
-
-const service = 'app.childrensavings.session';
-
-const tokenStore: TokenStore = {
-  async read() {
-    const credentials = await Keychain.getGenericPassword({ service });
-    return credentials ? credentials.password : null;
-  },
-  async write(secret) {
-    // THIS_DEVICE_ONLY keeps the token out of backups.
-    const accessible = Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
-    const result = await Keychain.setGenericPassword('session', secret, { service, accessible });
-    if (!result) throw new Error(`setGenericPassword failed for service=${service}`);
-  },
-  async clear() {
-    await Keychain.resetGenericPassword({ service });
-  },
-};
 
 const foreground: Signal = {
   subscribe(listener) {
@@ -64,7 +39,7 @@ export function createPhonePorts(server: ServerPolicy): Ports {
   return {
     ...createSharedPorts(getDeviceName()),
     sendHttpRequest: (config) => axios.request(config),
-    tokenStore,
+    tokenStore: keychainTokenStore,
     storageSignal,
     foreground,
     files: phoneFiles,
