@@ -11,12 +11,15 @@ interface RenderOptions<Seeded> {
   isSignedIn?: boolean;
   /** With false, the signed-in user has not completed Setup. */
   hasFamily?: boolean;
+  /** Signs in as the server's `pairedChildId`, which `seed` must set. */
+  isChildDevice?: boolean;
 }
 
-async function signInBeforeLaunch(device: TestDevice) {
+async function signInBeforeLaunch(device: TestDevice, isChildDevice: boolean) {
   const client = createClient(device.createPorts());
   await client.start();
-  await client.session.signIn(EMAIL, CODE);
+  if (isChildDevice) await client.session.signInWithPairingCode(CODE);
+  else await client.session.signIn(EMAIL, CODE);
   await client.bank.syncNow();
   client.stop();
 }
@@ -26,12 +29,13 @@ export async function renderApp<Seeded>({
   seed,
   isSignedIn = true,
   hasFamily = true,
+  isChildDevice = false,
 }: RenderOptions<Seeded> = {}) {
   const server = new MemoryServer();
   if (hasFamily) server.createFamily();
   const seeded = seed?.(server) as Seeded;
   const device = createTestDevice(server);
-  if (isSignedIn) await signInBeforeLaunch(device);
+  if (isSignedIn) await signInBeforeLaunch(device, isChildDevice);
 
   const App = createApp(device.createPorts());
   render(<App />);

@@ -11,6 +11,7 @@ import { useSnackbar } from '../../ui/SnackbarProvider';
 import { ChildTheme } from '../../ui/theme/ChildTheme';
 import { GoalCelebration } from '../goals/GoalCelebration';
 import { useGoalProgress } from '../goals/useGoalProgress';
+import { RefusedRequests } from '../requests/RefusedRequests';
 import { SimpleHome } from './SimpleHome';
 import { StandardHome } from './StandardHome';
 
@@ -61,6 +62,7 @@ function ChildHome({ child }: { child: Child }) {
         </>
       }
     >
+      <RefusedRequests />
       <Content childId={child.id} nextGoal={goals.find((goal) => !goal.isReached) ?? goals[0]} />
       <GoalCelebration goals={goals} />
     </Screen>

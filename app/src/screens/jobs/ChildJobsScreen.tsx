@@ -7,6 +7,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Grid } from '../../ui/Grid';
 import { Screen } from '../../ui/Screen';
 import { ChildScope } from '../child-view/ChildScope';
+import { RefusedRequests } from '../requests/RefusedRequests';
 import { ChildJobCard } from './ChildJobCard';
 
 const MIN_CARD_WIDTH = 320;
@@ -16,6 +17,7 @@ export function ChildJobsScreen() {
     <ChildScope childId={useViewedChildId()}>
       {(child) => (
         <Screen title="My jobs">
+          <RefusedRequests />
           <ChildJobList childId={child.id} />
         </Screen>
       )}

@@ -11,6 +11,7 @@ import { spacing } from '../../ui/theme/tokens';
 import { ChildScope } from '../child-view/ChildScope';
 import { ASK_FORMS, ASK_KINDS, type AskKind } from './askForms';
 import { ChildRequests } from './ChildRequests';
+import { RefusedRequests } from './RefusedRequests';
 import { REQUEST_KINDS } from './requestKinds';
 
 const ANSWER_LIMITS = { dayCount: 60, rowCount: 30 };
@@ -20,6 +21,7 @@ export function AskScreen({ navigation }: ScreenProps<'Ask'>) {
     <ChildScope childId={useViewedChildId()}>
       {(child) => (
         <Screen title="Ask a grown-up" subtitle="What would you like to do?" width="form">
+          <RefusedRequests />
           {ASK_KINDS.map((kind) => (
             <AskCard
               key={kind}
