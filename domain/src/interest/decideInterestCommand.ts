@@ -66,15 +66,6 @@ function decideCorrection(bank: Bank, change: unknown, context: InterestContext)
   return replayPlans(bank, draft, plans, context);
 }
 
-/** Lists those of `accountIds` whose `month` is closed: the body of a 409 reply. */
-function listCalculatedAccountIds(
-  bank: Bank,
-  accountIds: readonly string[],
-  month: Month,
-): string[] {
-  return [...new Set(accountIds)].filter((id) => isMonthClosed(getLedger(bank, id), month));
-}
-
 /**
  * Returns the rows that `command` writes, or a refusal. The server posts the result; the app calls
  * it with the same arguments for a preview. Balances are checked once, after all months.
@@ -92,14 +83,10 @@ export function decideInterestCommand(
   if (command.month > getLastCompletedMonth(getFamilyToday(bank, context.nowMs))) {
     return refuse('MONTH_NOT_COMPLETE', 'month');
   }
-  if (
-    command.type === 'RUN' &&
-    listCalculatedAccountIds(bank, accountIds, command.month).length > 0
-  ) {
+  const ledgers = accountIds.map((id) => getLedger(bank, id));
+  if (command.type === 'RUN' && ledgers.some((ledger) => isMonthClosed(ledger, command.month))) {
     return refuse('ALREADY_CALCULATED');
   }
-  const plans = accountIds.map((id) =>
-    planReplay(getLedger(bank, id), command.type, command.month),
-  );
+  const plans = ledgers.map((ledger) => planReplay(ledger, command.type, command.month));
   return replayPlans(bank, createDraft(bank), plans, context);
 }
