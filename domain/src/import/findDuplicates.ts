@@ -29,6 +29,15 @@ function addToCount(counts: Map<string, number>, key: string, delta: number): nu
   return count;
 }
 
+/** Lists the content keys that `row` can match: as the file had it, then as it is now. */
+function listMatchingKeys(row: Transaction, keysByFingerprint: Map<string, string>): string[] {
+  const importedKey = keysByFingerprint.get(getFingerprint(row.id));
+  const keys = importedKey === undefined ? [] : [importedKey];
+  if (row.deleted) return keys;
+  const currentKey = getContentKey(row.date, getSignedMills(row), row.note);
+  return currentKey === importedKey ? keys : [...keys, currentKey];
+}
+
 /**
  * Marks the entries of one account that the bank already has. Each of `known` matches at most one
  * entry, so twins within a file are both kept. `known` holds the account's live transactions, and
@@ -39,29 +48,30 @@ export function findDuplicates(
   known: readonly Transaction[],
   importId: string,
 ): IdentifiedEntry[] {
-  const occurrences = new Map<string, number>();
+  const entryCounts = new Map<string, number>();
   const keyed = entries.map((entry) => {
     const key = getContentKey(entry.date, entry.mills, entry.note);
-    const occurrence = String(addToCount(occurrences, key, 1));
+    const occurrence = String(addToCount(entryCounts, key, 1));
     const fingerprint = getFingerprint(deriveId('import', entry.accountId, occurrence, key));
     return { entry, key, fingerprint };
   });
 
-  const fileFingerprints = new Set(keyed.map(({ fingerprint }) => fingerprint));
-  const importedFingerprints = new Set<string>();
-  const unmatchedCounts = new Map<string, number>();
-  for (const row of known) {
-    const fingerprint = getFingerprint(row.id);
-    if (fileFingerprints.has(fingerprint)) {
-      importedFingerprints.add(fingerprint);
-    } else if (!row.deleted) {
-      addToCount(unmatchedCounts, getContentKey(row.date, getSignedMills(row), row.note), 1);
-    }
+  const keysByFingerprint = new Map(keyed.map(({ fingerprint, key }) => [fingerprint, key]));
+  const matchCounts = new Map<string, number>();
+  const hasUnmatchedEntry = (key: string) =>
+    (matchCounts.get(key) ?? 0) < (entryCounts.get(key) ?? 0);
+  // Edited rows have two keys and go last, so that they take no entry which another row needs.
+  const keyLists = known
+    .map((row) => listMatchingKeys(row, keysByFingerprint))
+    .sort((left, right) => left.length - right.length);
+  for (const keys of keyLists) {
+    const key = keys.find(hasUnmatchedEntry);
+    if (key !== undefined) addToCount(matchCounts, key, 1);
   }
 
   return keyed.map(({ entry, key, fingerprint }) => ({
     id: fingerprint + importId.slice(FINGERPRINT_LENGTH),
-    isDuplicate: importedFingerprints.has(fingerprint) || addToCount(unmatchedCounts, key, -1) > 0,
+    isDuplicate: addToCount(matchCounts, key, -1) > 0,
     ...entry,
   }));
 }

@@ -50,7 +50,8 @@ export function planAccountImport(
   const lastInterestMonth = interestMonths.pop() ?? null;
   const lastCompletedMonth = getLastCompletedMonth(getFamilyToday(bank, nowMs));
   const isInterestCurrent = lastInterestMonth !== null && lastInterestMonth > lastCompletedMonth;
-  const requested = options.interestPaidThrough;
+  // An account that gets no entries is left as it is.
+  const requested = newEntries.length > 0 ? options.interestPaidThrough : undefined;
 
   return {
     accountId,

@@ -40,6 +40,12 @@ describe('duplicates', () => {
     expect(importLines(TWINS).rows).toEqual({});
   });
 
+  test('the same file again reports no closed months, even on request', () => {
+    importLines(TWINS);
+    const { outcome } = importLines(TWINS, { interestPaidThrough: '2024-04' });
+    expect(outcome.accounts).toMatchObject([{ interestPaidThrough: null }]);
+  });
+
   test('a longer version adds only what is new, a third twin included', () => {
     importLines(TWINS);
     const { outcome } = importLines([...TWINS, TWINS[1], '2024-01-13|5|Gift']);
@@ -59,6 +65,20 @@ describe('duplicates', () => {
       expect(importLines(TWINS).outcome.newCount).toBe(0);
     },
   );
+
+  test('a file that already has the edit of a twin adds nothing', () => {
+    importLines(TWINS);
+    family.save('transactions', { id: getSavings().transactions[0].id, amountMinor: 300 });
+    importLines([HEADER, '2024-01-06|3|Pocket money', TWINS[2]]);
+    expect(getSavingsMinor()).toBe(500);
+  });
+
+  test('an entry that was edited into a twin of another row does not come back', () => {
+    const lines = [HEADER, '2024-01-06|3|Pocket money', TWINS[2]];
+    importLines(lines);
+    family.save('transactions', { id: getSavings().transactions[0].id, amountMinor: 200 });
+    expect(importLines(lines).outcome.newCount).toBe(0);
+  });
 });
 
 describe('checks against the bank', () => {

@@ -11,7 +11,7 @@ const AUTOMATIC = 'automatic';
 
 function describeClosing({ accounts }: ImportOutcome): string {
   const closings = accounts.flatMap((account) =>
-    account.interestPaidThrough && account.newCount > 0
+    account.interestPaidThrough
       ? `${formatMonth(account.interestPaidThrough)} in ${formatOutcomeAccount(account)}`
       : [],
   );
