@@ -3,8 +3,8 @@ import type { Day } from '../calendar/day';
 import { getLastDay } from '../calendar/month';
 import { getBalanceMills } from '../ledger/account';
 import { getSignedMills, isManualKind, type Transaction } from '../ledger/transaction';
-import { LIMITS } from '../limits';
 import { type Mills, toMills } from '../money/mills';
+import { BACKUP_LIMITS } from './backupFormat';
 
 function addMills(totals: Map<string, Mills>, key: string, mills: Mills): void {
   const total = (totals.get(key) ?? 0) + mills;
@@ -54,7 +54,7 @@ export class LedgerAudit {
       let balance = 0;
       for (const day of [...netByDay.keys()].sort()) {
         balance += netByDay.get(day) ?? 0;
-        if (balance < 0 || balance > LIMITS.balanceMills) return 'a balance is out of range';
+        if (balance < 0 || balance > BACKUP_LIMITS.balanceMills) return 'a balance is out of range';
       }
       if (balance !== getBalanceMills(account)) return 'a balance does not match its entries';
     }

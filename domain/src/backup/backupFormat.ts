@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { TABLE_NAMES } from '../bank/tables';
+import { LIMITS } from '../limits';
 
 // A backup is JSON Lines: a header, pages of rows in the order of TABLE_NAMES, and a footer.
 
@@ -14,6 +15,11 @@ export const BACKUP_LIMITS = {
   pageRowCount: 200,
   /** The rows that a restore holds in memory: all but transactions and answered requests. */
   residentRowCount: 100_000,
+  /**
+   * Pocket money and runs of earlier months can take a balance past LIMITS.balanceMills. Up to this
+   * bound, the sum of a family's balances is still exact.
+   */
+  balanceMills: 3 * LIMITS.balanceMills,
 } as const;
 
 export const backupHeaderSchema = z.object({

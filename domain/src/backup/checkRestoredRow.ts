@@ -6,6 +6,7 @@ import { LIMITS } from '../limits';
 import { getCurrencyScale } from '../money/currencies';
 import { type Amount, getAmountMills, type Scale, toMills } from '../money/mills';
 import { getPaydayAfter } from '../schedules/paydays';
+import { BACKUP_LIMITS } from './backupFormat';
 
 export interface RowCheckContext {
   /** Whether an earlier row of the backup has this id. */
@@ -20,7 +21,7 @@ const STORED_TIMESTAMP = /^(19[7-9]|2\d\d)\d-.{14}\.\d{3}Z$/;
 const isTypedAmount = (amount: Amount) => getAmountMills(amount) <= LIMITS.amountMills;
 
 const isBalance = (minor: number | null, scale: Scale) =>
-  Math.abs(toMills(minor ?? 0, scale)) <= LIMITS.balanceMills;
+  Math.abs(toMills(minor ?? 0, scale)) <= BACKUP_LIMITS.balanceMills;
 
 const isPast = (month: Month | null, { latestDay }: RowCheckContext) =>
   month === null || month < getMonth(latestDay);

@@ -100,3 +100,19 @@ test('pocket money continues after a restore without repeating a payday', async 
     .map(({ date }) => date);
   expect(paydays).toEqual(['2024-06-08', '2024-06-15', '2024-06-22']);
 });
+
+test('a bank whose pocket money passed the balance ceiling can be restored', async () => {
+  const owner = await server.createFamily();
+  const { id: childId, savingsAccountId } = await owner.addChild('Ava');
+  const csv = 'Date,Amount,Note\n2024-01-31,100000000000,Interest\n';
+  await uploadFile(owner, `/imports?accountId=${savingsAccountId}`, csv);
+  await owner.upsertRows('schedules', [
+    { childId, amountMinor: 300, every: 'WEEK', startDate: '2024-06-15', savingsPercent: 100 },
+  ]);
+  const file = Buffer.from(await (await owner.request('GET', '/backup')).arrayBuffer());
+
+  const { user } = await restoreAsNewUser(file);
+
+  const { accounts } = await pullBank(user);
+  expect(accounts.map(({ balanceMinor }) => balanceMinor)).toContain(10_000_000_000_300);
+});
