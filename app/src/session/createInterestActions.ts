@@ -23,8 +23,19 @@ export function createInterestActions(engine: Engine) {
   const api = createGuardedApi(engine);
   const { getNowMs, syncNow, discardRefusal } = createBankActions(engine);
   const { createId, connectivity } = engine.ports;
-  /** An id is kept until the server answers, so a retry after a lost reply posts nothing twice. */
-  const requestIdsByAction = new Map<string, string>();
+  let unansweredRequest: { id: string; actionKey: string; bank: Bank } | null = null;
+
+  /**
+   * A retry after a lost reply reuses its id, and so gets the first verdict. Once `bank` has changed,
+   * as when the month was reopened, the same action is a new request.
+   */
+  function reserveRequestId(bank: Bank, action: InterestAction): string {
+    const actionKey = JSON.stringify(action);
+    if (unansweredRequest?.actionKey !== actionKey || unansweredRequest.bank !== bank) {
+      unansweredRequest = { id: createId(), actionKey, bank };
+    }
+    return unansweredRequest.id;
+  }
 
   function toCommand(bank: Bank, action: InterestAction, changeId: string): InterestCommand {
     if (action.type !== 'CORRECT') return action;
@@ -32,10 +43,9 @@ export function createInterestActions(engine: Engine) {
   }
 
   async function sendAction(action: InterestAction): Promise<InterestRun[]> {
-    const actionKey = JSON.stringify(action);
-    const requestId = requestIdsByAction.get(actionKey) ?? createId();
-    requestIdsByAction.set(actionKey, requestId);
-    const { type, ...fields } = toCommand(engine.store.getState().bank, action, requestId);
+    const { bank } = engine.store.getState();
+    const requestId = reserveRequestId(bank, action);
+    const { type, ...fields } = toCommand(bank, action, requestId);
     const body = type === 'CORRECT' ? fields : { ...fields, requestId };
     try {
       const { runs } = await api.request({
@@ -44,12 +54,12 @@ export function createInterestActions(engine: Engine) {
         body,
         schema: runsResponseSchema,
       });
-      requestIdsByAction.delete(actionKey);
+      unansweredRequest = null;
       return runs;
     } catch (error) {
       const isVerdict =
         error instanceof ApiError && error.kind === 'refused' && error.status !== 429;
-      if (isVerdict) requestIdsByAction.delete(actionKey);
+      if (isVerdict) unansweredRequest = null;
       throw error;
     }
   }

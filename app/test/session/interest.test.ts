@@ -46,3 +46,22 @@ test('a requestId is reused until the server has answered it', async () => {
   expect(requestIds[1]).toBe(requestIds[0]);
   expect(requestIds[2]).not.toBe(requestIds[0]);
 });
+
+test('a requestId is not reused after the bank has changed', async () => {
+  const { server, device, client, command } = await setUpSavedMonth();
+  const requestIds = [];
+  device.handleRequest = async (request) => {
+    const response = await server.handleRequest(request);
+    if (request.path !== '/interest-runs') return response;
+    requestIds.push(JSON.parse(request.body).requestId);
+    if (requestIds.length === 1) throw new Error('Injected loss of the reply');
+    return response;
+  };
+  await expect(client.interest.postInterest(command)).rejects.toThrow();
+  const [run] = client.store.getState().bank.interestRuns.listLive();
+  await client.bank.submitEdit({ table: 'interestRuns', row: { id: run.id, deleted: true } });
+
+  await client.interest.postInterest(command);
+
+  expect(requestIds[1]).not.toBe(requestIds[0]);
+});
