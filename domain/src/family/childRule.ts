@@ -34,7 +34,12 @@ function resolveTeaching(
   { bank, nowMs }: RuleContext,
 ): Teaching | Refusal {
   const { teachingRate, teachingFrom, teachingCapMinor } = { ...current, ...patch };
-  if (teachingRate === null) return { ...NO_TEACHING, scale: current.scale };
+  if (teachingRate === null) {
+    const lacksRate =
+      patch.teachingRate === undefined && (patch.teachingFrom || patch.teachingCapMinor);
+    if (lacksRate) return refuseInvalid('teachingRate', 'Set a teaching rate first');
+    return { ...NO_TEACHING, scale: current.scale };
+  }
 
   const cap = patch.teachingCapMinor
     ? resolveAmount(bank, { amountMinor: patch.teachingCapMinor, scale: patch.scale })

@@ -5,6 +5,7 @@ import { createNameSchema } from '../bank/text';
 import { LIMITS } from '../limits';
 
 export const DEFAULT_GOAL_EMOJI = '🎁';
+export const MAX_GOAL_POSITION = 1e9;
 
 export const goalSchema = z.object({
   ...rowFields,
@@ -12,7 +13,11 @@ export const goalSchema = z.object({
   name: createNameSchema(LIMITS.titleLength, 'Enter a name for the goal'),
   emoji: createNameSchema(LIMITS.emojiLength, 'Choose a picture'),
   ...amountFields,
-  position: z.number().min(-1e9).max(1e9).describe('Lower comes first. May be fractional'),
+  position: z
+    .number()
+    .min(-MAX_GOAL_POSITION)
+    .max(MAX_GOAL_POSITION)
+    .describe('Lower comes first. May be fractional'),
   boughtOn: daySchema.nullable().describe('Setting it withdraws the price from Savings'),
 });
 

@@ -12,7 +12,7 @@ import { isRefusal, type Refusal, refuseAtLimit, refuseInvalid } from '../change
 import type { RuleContext, TableRule } from '../changes/tableRule';
 import { postEntry } from '../ledger/postEntry';
 import { LIMITS } from '../limits';
-import { getPurchaseId, type Goal, goalSchema } from './goal';
+import { getPurchaseId, type Goal, goalSchema, MAX_GOAL_POSITION } from './goal';
 
 const patchSchema = goalSchema
   .pick({
@@ -58,7 +58,8 @@ export const goalRule: TableRule<Goal, z.infer<typeof patchSchema>> = {
     if (openGoals.length >= LIMITS.openGoalsPerChild) {
       return refuseAtLimit(`A child can have up to ${LIMITS.openGoalsPerChild} goals`);
     }
-    const defaults = { position: (openGoals.pop()?.position ?? 0) + 1, boughtOn: null };
+    const position = Math.min((openGoals.pop()?.position ?? 0) + 1, MAX_GOAL_POSITION);
+    const defaults = { position, boughtOn: null };
     return saveOpenGoal(
       { ...createRowFields(id, timestamp), ...defaults, ...fields, ...amount },
       context,

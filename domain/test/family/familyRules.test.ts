@@ -113,3 +113,11 @@ describe('a child', () => {
     ).toEqual(ownRows);
   });
 });
+
+test.each([{ teachingCapMinor: 500 }, { teachingFrom: '2024-01' }])(
+  '%j without a teaching rate is refused, not dropped',
+  (fields) => {
+    const decision = family.submit('children', { id: family.ava.id, ...fields });
+    expect(decision).toMatchObject({ reason: 'INVALID', field: 'teachingRate' });
+  },
+);

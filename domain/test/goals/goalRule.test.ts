@@ -1,4 +1,5 @@
 import { listOpenGoals } from '../../src/bank/queries';
+import { goalSchema, MAX_GOAL_POSITION } from '../../src/goals/goal';
 import { TestBank } from '../support/TestBank';
 
 let family;
@@ -19,6 +20,12 @@ test('a new goal comes last in priority', () => {
     'Kite',
     'Bike',
   ]);
+});
+
+test('a goal added after the highest position is a row that devices can read', () => {
+  family.save('goals', { id: addGoal('Kite', 2000), position: MAX_GOAL_POSITION });
+  const id = addGoal('Bike', 20_000);
+  expect(goalSchema.safeParse(family.bank.goals.get(id)).success).toBe(true);
 });
 
 test('two parents recording the purchase withdraw once', () => {
