@@ -11,13 +11,16 @@ import { addDays } from '@bank/domain/calendar/day';
 import { getMonth } from '@bank/domain/calendar/month';
 import type { Actor } from '@bank/domain/family/actor';
 import { CHILD_COLOURS } from '@bank/domain/family/childColours';
+import { createUndoEdit } from '@bank/domain/ledger/entry';
 import { isManualKind } from '@bank/domain/ledger/transaction';
+import { getAmountMills } from '@bank/domain/money/mills';
 import {
   createApprovalEdit,
   createDeclineEdit,
   createJobDoneEdit,
   createJobPaymentEdit,
 } from '@bank/domain/requests/requestEdits';
+import { createPauseEdit } from '@bank/domain/schedules/createPauseEdit';
 import { getNewScheduleId } from '@bank/domain/schedules/scheduleRule';
 import type { Random } from './Random';
 
@@ -93,6 +96,13 @@ export const EDIT_GENERATORS = {
     return updateRow('transactions', pickTransaction(user), fields);
   },
   deleteEntry: (user) => updateRow('transactions', pickTransaction(user), { deleted: true }),
+  undoDelete({ random, bank }) {
+    const deletedRows = bank.transactions
+      .listAll()
+      .filter((row) => row.deleted && isManualKind(row.kind) && row.importId === null);
+    const row = random.pickItem(deletedRows.sort(compareByCreation));
+    return row && createUndoEdit({ ...row, mills: getAmountMills(row) }, getFamilyScale(bank));
+  },
   reopenMonth(user) {
     const { runs } = pickLedger(user);
     return updateRow('interestRuns', runs.get(user.random.pickItem([...runs.keys()].sort())), {
@@ -148,12 +158,12 @@ export const EDIT_GENERATORS = {
   },
   editSchedule(user) {
     const { random } = user;
-    const fields = [
-      pickAmount(user, 1000),
-      { paused: random.pickBoolean() },
-      { every: random.pickItem(INTERVALS) },
-    ];
+    const fields = [pickAmount(user, 1000), { every: random.pickItem(INTERVALS) }];
     return updateAnyRow(user, 'schedules', random.pickItem(fields));
+  },
+  pauseOrResumeSchedule(user) {
+    const schedule = pickRow(user, 'schedules');
+    return schedule && createPauseEdit(schedule.id, !schedule.paused, user.today);
   },
   endSchedule: (user) => updateAnyRow(user, 'schedules', { deleted: true }),
 

@@ -6,6 +6,8 @@ import { type SimulationServer, startSimulationServer } from './startSimulationS
 import type { Sabotage } from './World';
 
 const SEEDS = [1, 2, 3];
+/** The ids of runs and imports, which the server chooses without the seed. */
+const SERVER_ID_PATTERN = /\b(?!0{8})\w{8}-\w{4}-7\w{3}-\w{4}-\w{12}/g;
 
 jest.setTimeout(240_000);
 
@@ -39,8 +41,13 @@ test('every guarantee holds through every kind of change and fault', async () =>
 });
 
 test('a seed replays the same events', async () => {
-  const firstTrace = await runEpisode(server, 4, { stepCount: 600 });
-  expect(await runEpisode(server, 4, { stepCount: 600 })).toEqual(firstTrace);
+  async function recordTrace() {
+    const events = await runEpisode(server, 4, { stepCount: 600 });
+    return events.map(({ name, detail }) => `${name} ${detail.replace(SERVER_ID_PATTERN, 'id')}`);
+  }
+
+  const firstTrace = await recordTrace();
+  expect(await recordTrace()).toEqual(firstTrace);
 });
 
 describe('the simulation fails', () => {

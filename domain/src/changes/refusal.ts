@@ -16,6 +16,7 @@ export const REFUSAL_MESSAGES = {
   MONTH_NOT_COMPLETE: 'This month is not over yet',
   ALREADY_DECIDED: 'Another grown-up has already answered this',
   ALREADY_PAID: 'This job has already been paid',
+  NOT_DELETED: 'There is nothing to undo: the entry was not deleted',
   LIMIT_REACHED: 'This bank has reached a limit',
 };
 

@@ -8,8 +8,10 @@ import type { Edit } from './createChange';
 /** What a parent can do about a refused change, besides discarding it. */
 export type Remedy = 'DATE_TODAY' | 'CORRECT' | 'EDIT' | 'MOVE_TO_CHILD' | 'RETRY';
 
-const FINAL_REASONS = ['DELETED', 'FORBIDDEN', 'ALREADY_DECIDED', 'ALREADY_PAID'];
+const FINAL_REASONS = ['DELETED', 'FORBIDDEN', 'ALREADY_DECIDED', 'ALREADY_PAID', 'NOT_DELETED'];
 const DATE_REASONS = ['MONTH_CLOSED', 'FUTURE_DATE', 'NOT_ENOUGH_MONEY'];
+/** The fields, from any table, that date the entries which a change makes. */
+const DATE_FIELDS = ['date', 'decidedOn', 'boughtOn', 'resumedOn', 'startDate'];
 
 const entrySchema = transactionSchema
   .pick({
@@ -29,6 +31,10 @@ export function findChangedEntry(bank: Bank, { table, row }: Change) {
   return entrySchema.safeParse({ ...bank.transactions.get(row.id), ...row }).data;
 }
 
+function listFieldsToRedate({ row }: Change, today: Day): string[] {
+  return DATE_FIELDS.filter((field) => typeof row[field] === 'string' && row[field] !== today);
+}
+
 /** Lists the remedies that fit a change refused for `reason`, the most likely one first. */
 export function listRemedies(bank: Bank, change: Change, reason: string, today: Day): Remedy[] {
   const entry = findChangedEntry(bank, change);
@@ -37,13 +43,15 @@ export function listRemedies(bank: Bank, change: Change, reason: string, today: 
     return listChildren(bank).length > 0 ? ['MOVE_TO_CHILD'] : [];
   }
   if (FINAL_REASONS.includes(reason)) return [];
-  if (entry === undefined) return ['RETRY'];
+
+  const canBeRedated =
+    DATE_REASONS.includes(reason) && listFieldsToRedate(change, today).length > 0;
+  if (entry === undefined) return canBeRedated ? ['DATE_TODAY', 'RETRY'] : ['RETRY'];
   if (!isNewEntry && reason === 'MONTH_CLOSED') return ['CORRECT'];
   if (change.row.deleted) return ['RETRY'];
 
   const remedies: Remedy[] = [];
-  const canBeRedated = isNewEntry && entry.date !== today;
-  if (canBeRedated && DATE_REASONS.includes(reason)) remedies.push('DATE_TODAY');
+  if (isNewEntry && canBeRedated) remedies.push('DATE_TODAY');
   if (reason === 'MONTH_CLOSED') remedies.push('CORRECT');
   return [...remedies, 'EDIT'];
 }
@@ -51,6 +59,11 @@ export function listRemedies(bank: Bank, change: Change, reason: string, today: 
 /** Returns `change` as a new edit with `overrides` applied. Submitting it validates the fields. */
 export function createRetryEdit({ table, row }: Change, overrides: object = {}): Edit {
   return { table, row: { ...row, ...overrides } } as Edit;
+}
+
+export function createRedateEdit(change: Change, today: Day): Edit {
+  const overrides = listFieldsToRedate(change, today).map((field) => [field, today]);
+  return createRetryEdit(change, Object.fromEntries(overrides));
 }
 
 /** Redirects a new transaction to the account of the same type that belongs to `childId`. */

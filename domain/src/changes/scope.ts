@@ -33,7 +33,7 @@ export const EMPTY_SCOPE: BankScope = {
 /** As `afterDay`, selects an account's whole history. */
 const BEFORE_ALL_DAYS = addDays(LIMITS.earliestDay, -1);
 
-const DAY_FIELDS = ['date', 'boughtOn', 'decidedOn', 'nextPayday'];
+const DAY_FIELDS = ['date', 'boughtOn', 'decidedOn', 'resumedOn', 'nextPayday'];
 
 const LIVE_TABLES: Partial<Record<TableName, TableName[]>> = {
   schedules: ['schedules'],
@@ -94,6 +94,7 @@ function listDependentIds(bank: Bank, changes: readonly Change[]): BankScope['id
   const addId = (table: TableName, id: string) => (ids[table] ??= []).push(id);
   for (const change of changes) {
     for (const id of keepIds(listValues(bank, change, 'counterpartId'))) addId('transactions', id);
+    for (const id of keepIds(listValues(bank, change, 'copyOfId'))) addId('transactions', id);
     for (const id of keepIds(listValues(bank, change, 'jobId'))) {
       addId('jobs', id);
       // The job is not loaded yet, so the payment id is derived for both values of `repeat`.

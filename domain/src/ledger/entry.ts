@@ -43,7 +43,7 @@ export function findEntry(bank: Bank, transactionId: string): Entry | null {
  * A delete is final, so undoing one adds a copy. The copy's ids derive from the deleted rows' ids,
  * so undoing the same delete twice makes one entry.
  */
-export function copyDeletedEntry(entry: Entry): Entry {
+function copyDeletedEntry(entry: Entry): Entry {
   const counterpartId = entry.counterpartId && deriveId('undo', entry.counterpartId);
   return { ...entry, id: deriveId('undo', entry.id), counterpartId };
 }
@@ -60,11 +60,20 @@ function getEditableFields({ kind, mills, date, note }: Entry, scale: Scale) {
   return { kind, ...toAmount(mills, scale), date, note: note.trim() };
 }
 
+function getNewRowFields(entry: Entry, scale: Scale) {
+  const { id, accountId, counterpartId } = entry;
+  return { id, accountId, counterpartId, ...getEditableFields(entry, scale) };
+}
+
 /** `scale` is that of the family's currency. */
 export function createAddEdit(entry: Entry, scale: Scale): Edit {
-  const { id, accountId, counterpartId } = entry;
-  const row = { id, accountId, counterpartId, ...getEditableFields(entry, scale) };
-  return { table: 'transactions', row };
+  return { table: 'transactions', row: getNewRowFields(entry, scale) };
+}
+
+/** Adds a copy of `deleted`, on the condition that its delete is accepted. */
+export function createUndoEdit(deleted: Entry, scale: Scale): Edit {
+  const fields = getNewRowFields(copyDeletedEntry(deleted), scale);
+  return { table: 'transactions', row: { ...fields, copyOfId: deleted.id } };
 }
 
 /** Carries only the fields that differ from `original`. Returns null when none does. */

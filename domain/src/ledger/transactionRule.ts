@@ -1,12 +1,12 @@
 import type * as z from 'zod';
-import { markDeleted } from '../bank/fields';
+import { idSchema, markDeleted } from '../bank/fields';
 import {
   checkReference,
   checkUnchanged,
   requireFields,
   resolveAmount,
 } from '../changes/fieldChecks';
-import { isRefusal, type Refusal, refuseInvalid } from '../changes/refusal';
+import { isRefusal, type Refusal, refuse, refuseInvalid } from '../changes/refusal';
 import type { RuleContext, TableRule } from '../changes/tableRule';
 import { checkMonthsOpen, listEntryRows, postEntry, writeEntry } from './postEntry';
 import { isManualKind, manualKindSchema, type Transaction, transactionSchema } from './transaction';
@@ -20,7 +20,7 @@ const patchSchema = transactionSchema
     note: true,
     counterpartId: true,
   })
-  .extend({ kind: manualKindSchema })
+  .extend({ kind: manualKindSchema, copyOfId: idSchema })
   .partial();
 
 function checkEditable(current: Transaction, context: RuleContext): Refusal | null {
@@ -30,11 +30,17 @@ function checkEditable(current: Transaction, context: RuleContext): Refusal | nu
   return checkMonthsOpen(listEntryRows(context.bank, current), context);
 }
 
+/** An undo queued behind a delete that was refused would otherwise double the entry. */
+function checkOriginalDeleted(copyOfId: string | undefined, { bank }: RuleContext): Refusal | null {
+  if (copyOfId === undefined || bank.transactions.get(copyOfId)?.deleted) return null;
+  return refuse('NOT_DELETED', 'copyOfId');
+}
+
 /** A change with `counterpartId` is a transfer: it writes, edits and deletes both rows together. */
 export const transactionRule: TableRule<Transaction, z.infer<typeof patchSchema>> = {
   patchSchema,
 
-  create(id, patch, context) {
+  create(id, { copyOfId, ...patch }, context) {
     const { bank } = context;
     const fields = requireFields(patch, ['accountId', 'kind', 'date']);
     if (isRefusal(fields)) return fields;
@@ -48,16 +54,18 @@ export const transactionRule: TableRule<Transaction, z.infer<typeof patchSchema>
     }
     return (
       checkReference(bank.accounts.get(fields.accountId), 'accountId') ??
+      checkOriginalDeleted(copyOfId, context) ??
       postEntry({ id, ...fields, ...amount }, context)
     );
   },
 
-  update(current, patch, context) {
+  update(current, { copyOfId, ...patch }, context) {
     const amount = resolveAmount(context.bank, patch, current);
     if (isRefusal(amount)) return amount;
     return (
       checkEditable(current, context) ??
       checkUnchanged(current, patch, ['accountId', 'counterpartId']) ??
+      checkOriginalDeleted(copyOfId, context) ??
       writeEntry({ ...current, ...patch, ...amount, updatedAt: context.timestamp }, context)
     );
   },

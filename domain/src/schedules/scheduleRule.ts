@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 import type { Bank } from '../bank/bank';
 import { deriveId } from '../bank/deriveId';
-import { createRowFields, markDeleted } from '../bank/fields';
+import { createRowFields, daySchema, markDeleted } from '../bank/fields';
 import { getFamilyToday, listSchedules } from '../bank/queries';
 import { mergeRows, type Rows } from '../bank/tables';
 import { addDays, type Day } from '../calendar/day';
@@ -11,7 +11,7 @@ import {
   requireFields,
   resolveAmount,
 } from '../changes/fieldChecks';
-import { isRefusal, type Refusal, refuse, refuseAtLimit } from '../changes/refusal';
+import { isRefusal, type Refusal, refuse, refuseAtLimit, refuseInvalid } from '../changes/refusal';
 import type { RuleContext, TableRule } from '../changes/tableRule';
 import { checkMonthsOpen } from '../ledger/postEntry';
 import { LIMITS } from '../limits';
@@ -28,6 +28,7 @@ const patchSchema = scheduleSchema
     savingsPercent: true,
     paused: true,
   })
+  .extend({ resumedOn: daySchema })
   .partial();
 
 /** Two parents who each set up a child's pocket money offline get one schedule, not two. */
@@ -45,20 +46,21 @@ function saveWithBackPay(saved: Schedule, { bank, nowMs }: RuleContext): Rows | 
   return { schedules: [schedule], transactions: payments };
 }
 
-/** Once a schedule has started, new terms and a resumption apply from today on. */
-function getPaidThroughAfterEdit({ startDate, paidThrough }: Schedule, today: Day): Day | null {
-  if (paidThrough === null && startDate > today) return null;
-  const yesterday = addDays(today, -1);
-  return paidThrough !== null && paidThrough > yesterday ? paidThrough : yesterday;
+/** Once a schedule has started, new terms and a resumption apply from `fromDay` on. */
+function getPaidThroughAfterEdit({ startDate, paidThrough }: Schedule, fromDay: Day): Day | null {
+  if (paidThrough === null && startDate >= fromDay) return null;
+  const previousDay = addDays(fromDay, -1);
+  return paidThrough !== null && paidThrough > previousDay ? paidThrough : previousDay;
 }
 
 export const scheduleRule: TableRule<Schedule, z.infer<typeof patchSchema>> = {
   patchSchema,
 
-  create(id, patch, context) {
+  create(id, { resumedOn, ...patch }, context) {
     const { bank, timestamp } = context;
     const fields = requireFields(patch, ['childId', 'every', 'startDate']);
     if (isRefusal(fields)) return fields;
+    if (resumedOn) return refuseInvalid('resumedOn', 'resumedOn needs an existing schedule');
     const amount =
       checkReference(bank.children.get(fields.childId), 'childId') ?? resolveAmount(bank, patch);
     if (isRefusal(amount)) return amount;
@@ -72,13 +74,16 @@ export const scheduleRule: TableRule<Schedule, z.infer<typeof patchSchema>> = {
     );
   },
 
-  update(current, patch, context) {
+  update(current, { resumedOn, ...patch }, context) {
     const { bank, nowMs, timestamp } = context;
     const amount =
       checkUnchanged(current, patch, ['childId']) ?? resolveAmount(bank, patch, current);
     if (isRefusal(amount)) return amount;
+    const today = getFamilyToday(bank, nowMs);
+    const fromDay = current.paused && resumedOn ? resumedOn : today;
+    if (fromDay > today) return refuse('FUTURE_DATE', 'resumedOn');
     const due = settleSchedule(bank, current, nowMs);
-    const paidThrough = getPaidThroughAfterEdit(due.schedule, getFamilyToday(bank, nowMs));
+    const paidThrough = getPaidThroughAfterEdit(due.schedule, fromDay);
     const rows = saveWithBackPay(
       { ...current, ...patch, ...amount, paidThrough, updatedAt: timestamp },
       context,

@@ -7,12 +7,8 @@ import { createTransaction, type Transaction } from '../ledger/transaction';
 import { getPaydayAfter, listPaydays, splitPayment } from './paydays';
 import type { Schedule } from './schedule';
 
-function createPayment(
-  bank: Bank,
-  schedule: Schedule,
-  date: Day,
-  timestamp: string,
-): Transaction[] {
+/** The rows take the schedule's `updatedAt`, so they never supersede a queued edit of back pay. */
+function createPayment(bank: Bank, schedule: Schedule, date: Day): Transaction[] {
   const shares = splitPayment(schedule);
   return listChildLedgers(bank, schedule.childId)
     .filter(({ account }) => shares[account.type] > 0)
@@ -20,7 +16,7 @@ function createPayment(
       const id = deriveId('pocket-money', schedule.id, date, account.type);
       const amount = { amountMinor: shares[account.type], scale: schedule.scale };
       const fields = { id, accountId: account.id, date, note: 'Pocket money', ...amount };
-      return createTransaction({ ...fields, kind: 'LODGEMENT' }, timestamp);
+      return createTransaction({ ...fields, kind: 'LODGEMENT' }, schedule.updatedAt);
     });
 }
 
@@ -33,11 +29,10 @@ export function settleSchedule(
   if (schedule.paused) return { schedule: { ...schedule, nextPayday: null }, payments: [] };
   const paydays = listPaydays(schedule, schedule.paidThrough, getFamilyToday(bank, nowMs));
   const paidThrough = paydays[paydays.length - 1] ?? schedule.paidThrough;
-  const timestamp = new Date(nowMs).toISOString();
   return {
     // `updatedAt` stays, so that a payday never supersedes a parent's queued edit.
     schedule: { ...schedule, paidThrough, nextPayday: getPaydayAfter(schedule, paidThrough) },
-    payments: paydays.flatMap((date) => createPayment(bank, schedule, date, timestamp)),
+    payments: paydays.flatMap((date) => createPayment(bank, schedule, date)),
   };
 }
 

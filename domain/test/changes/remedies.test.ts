@@ -1,5 +1,10 @@
 import { createChange } from '../../src/changes/createChange';
-import { createMoveEdit, createRetryEdit, listRemedies } from '../../src/changes/remedies';
+import {
+  createMoveEdit,
+  createRedateEdit,
+  createRetryEdit,
+  listRemedies,
+} from '../../src/changes/remedies';
 import { createId, TestBank } from '../support/TestBank';
 
 function createEntryChange(testBank, fields) {
@@ -71,6 +76,24 @@ test('createRetryEdit gives a superseded change a timestamp that wins', () => {
   testBank.save(retry.table, retry.row);
 
   expect(testBank.bank.children.get(testBank.ava.id).name).toBe('Eva');
+});
+
+test.each([
+  ['requests', { kind: 'SAVE', status: 'APPROVED', decidedOn: '2024-05-31' }, 600],
+  ['goals', { name: 'Kite', emoji: '🪁', boughtOn: '2024-05-31' }, 400],
+  ['schedules', { every: 'WEEK', savingsPercent: 100, startDate: '2024-05-31' }, 600],
+])('a change to %s in a closed month can be dated today', (table, fields, expectedMinor) => {
+  const testBank = new TestBank({ savingsRate: 0, bonusRate: 0 });
+  const { id: childId, everyday, savings } = testBank.ava;
+  testBank.lodge(everyday, 500, '2024-05-04');
+  testBank.lodge(savings, 500, '2024-05-04');
+  testBank.runMonth(savings, '2024-05');
+  const change = testBank.createChange(table, { childId, amountMinor: 100, ...fields });
+  expect(listRemediesAfterRefusal(testBank, change)).toEqual(['DATE_TODAY', 'RETRY']);
+
+  testBank.save(table, createRedateEdit(change, testBank.today).row);
+
+  expect(testBank.getBalanceMinor(savings)).toBe(expectedMinor);
 });
 
 test('createMoveEdit keeps the account type', () => {

@@ -1,6 +1,5 @@
 import {
-  copyDeletedEntry,
-  createAddEdit,
+  createUndoEdit,
   createUpdateEdit,
   findEntry,
   findRefusedEntry,
@@ -35,9 +34,16 @@ describe('createUpdateEdit', () => {
 
 test('undoing one delete twice restores the entry once', () => {
   testBank.save('transactions', { id: entry.id, deleted: true });
-  testBank.save('transactions', createAddEdit(copyDeletedEntry(entry), 2).row);
-  testBank.save('transactions', createAddEdit(copyDeletedEntry(entry), 2).row);
+  testBank.save('transactions', createUndoEdit(entry, 2).row);
+  testBank.save('transactions', createUndoEdit(entry, 2).row);
   expect(testBank.getBalanceMinor(entry.accountId)).toBe(2000);
+});
+
+test('an undo behind a refused delete does not double the entry', () => {
+  testBank.withdraw(entry.accountId, 500);
+  testBank.submit('transactions', { id: entry.id, deleted: true });
+  const { reason } = testBank.submit('transactions', createUndoEdit(entry, 2).row);
+  expect([reason, testBank.getBalanceMinor(entry.accountId)]).toEqual(['NOT_DELETED', 1500]);
 });
 
 describe('findRefusedEntry', () => {
@@ -49,7 +55,7 @@ describe('findRefusedEntry', () => {
   test('gives a new id to an entry that was deleted since', () => {
     const change = testBank.createChange('transactions', { id: entry.id, note: 'Gift' });
     testBank.save('transactions', { id: entry.id, deleted: true });
-    const expectedEntry = { ...copyDeletedEntry(entry), note: 'Gift' };
+    const expectedEntry = { ...entry, id: createUndoEdit(entry, 2).row.id, note: 'Gift' };
     expect(findRefusedEntry(testBank.bank, change)).toEqual(expectedEntry);
   });
 });

@@ -1,3 +1,4 @@
+import { createPauseEdit } from '../../src/schedules/createPauseEdit';
 import { listPaydays, splitPayment } from '../../src/schedules/paydays';
 import { getNewScheduleId } from '../../src/schedules/scheduleRule';
 import { TestBank } from '../support/TestBank';
@@ -87,6 +88,21 @@ test('paused weeks are not paid later', () => {
   settleOn('2024-07-06');
   family.save('schedules', { id, paused: false });
   expect(listPayments()).toEqual(['2024-06-15 250', '2024-07-06 250']);
+});
+
+test('a resumption that arrives late pays from the day on which it was made', () => {
+  const id = addSchedule();
+  family.save('schedules', { id, paused: true });
+  settleOn('2024-07-01');
+  family.save('schedules', createPauseEdit(id, false, '2024-06-29').row);
+  expect(listPayments()).toEqual(['2024-06-15 250', '2024-06-29 250']);
+});
+
+test('back pay does not supersede an edit of it that was queued behind the schedule', () => {
+  addSchedule({ startDate: '2024-06-10', updatedAt: '2024-06-10T09:00:00Z' });
+  const [{ id }] = family.bank.transactions.listAll();
+  family.save('transactions', { id, amountMinor: 100, updatedAt: '2024-06-10T09:01:00Z' });
+  expect(listPayments()).toEqual(['2024-06-10 100']);
 });
 
 test('ending a schedule pays what is due and nothing afterwards', () => {

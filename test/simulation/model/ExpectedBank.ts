@@ -100,13 +100,14 @@ export class ExpectedBank {
     });
   }
 
-  /** What is due is paid at the old terms. The new terms of a started schedule apply from today. */
-  private changeSchedule(fields, nowMs: number): void {
+  /** What is due is paid at the old terms. New terms apply from today, or from `resumedOn`. */
+  private changeSchedule({ resumedOn = null, ...fields }, nowMs: number): void {
     const today = getLocalDate(nowMs, this.family.timeZone);
     const previous = this.schedules.get(fields.id);
     if (previous) this.paySchedule(previous, nowMs);
     const firstUnpaidDate = this.firstUnpaidDates.get(fields.id) ?? previous?.startDate;
-    if (firstUnpaidDate <= today) this.firstUnpaidDates.set(fields.id, today);
+    const fromDate = previous?.paused && resumedOn ? resumedOn : today;
+    if (firstUnpaidDate < fromDate) this.firstUnpaidDates.set(fields.id, fromDate);
     this.paySchedule(mergeRow(this.schedules, fields), nowMs);
   }
 

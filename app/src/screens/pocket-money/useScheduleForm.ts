@@ -2,6 +2,7 @@ import { getFamilyScale } from '@bank/domain/bank/queries';
 import { pickChangedFields, type Edit } from '@bank/domain/changes/createChange';
 import { parseRate } from '@bank/domain/interest/rate';
 import { getAmountMills, getExactScale, toAmount } from '@bank/domain/money/mills';
+import { createPauseEdit } from '@bank/domain/schedules/createPauseEdit';
 import { scheduleSchema, type Schedule } from '@bank/domain/schedules/schedule';
 import { getNewScheduleId } from '@bank/domain/schedules/scheduleRule';
 import { useNavigation } from '@react-navigation/native';
@@ -79,7 +80,7 @@ export function useScheduleForm(childId: string, original: Schedule | undefined)
   }
 
   async function setPaused(paused: boolean) {
-    const result = await submitEdit({ table: 'schedules', row: { id, paused } });
+    const result = await submitEdit(createPauseEdit(id, paused, today));
     if (!result.ok) showSaveError(form, result);
   }
 

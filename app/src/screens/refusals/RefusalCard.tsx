@@ -2,6 +2,7 @@ import { listChildren } from '@bank/domain/bank/queries';
 import type { Edit } from '@bank/domain/changes/createChange';
 import {
   createMoveEdit,
+  createRedateEdit,
   createRetryEdit,
   listRemedies,
   type Remedy,
@@ -63,7 +64,7 @@ export function RefusalCard({ refused: { change, refusal } }: { refused: Refused
   const buttonsByRemedy: Record<Remedy, ButtonProps> = {
     DATE_TODAY: {
       label: 'Date it today',
-      onPress: () => submitReplacement(createRetryEdit(change, { date: today })),
+      onPress: () => submitReplacement(createRedateEdit(change, today)),
     },
     CORRECT: {
       label: 'Make a correction',

@@ -3,8 +3,8 @@ import { isDay } from '@bank/domain/calendar/day';
 import type { Edit } from '@bank/domain/changes/createChange';
 import { getEntryScale } from '@bank/domain/ledger/balances';
 import {
-  copyDeletedEntry,
   createAddEdit,
+  createUndoEdit,
   createUpdateEdit,
   type Entry,
 } from '@bank/domain/ledger/entry';
@@ -77,7 +77,7 @@ export function useTransactionForm(account: ChildAccount, source: EntrySource) {
   const lock = findLock(useStore(form.store, (state) => state.values.date));
 
   async function undoDelete(entry: Entry) {
-    const result = await submitEdit(createAddEdit(copyDeletedEntry(entry), scale));
+    const result = await submitEdit(createUndoEdit(entry, scale));
     if (!result.ok) showSnackbar({ message: `Couldn't undo: ${result.message}` });
   }
 
