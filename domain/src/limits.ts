@@ -19,4 +19,6 @@ export const LIMITS = {
   teachingRatePercent: 10,
   earliestDay: '1990-01-01',
   changesPerBatch: 500,
+  /** Summed over a batch's schedules. Twelve children's 18 years are 79,000 days. */
+  backPayDaysPerBatch: 100_000,
 } as const;

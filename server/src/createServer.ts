@@ -11,6 +11,7 @@ import { handleError } from './http/handleError';
 import { logSerializers } from './http/logSerializers';
 import { registerOpenApi } from './http/openApi';
 import { registerGracefulClose } from './http/registerGracefulClose';
+import { registerJsonParser } from './http/registerJsonParser';
 import { registerSecurityHeaders } from './http/registerSecurityHeaders';
 import { SERVER_LIMITS, type ServerLimits } from './limits';
 import { startLiveUpdates } from './live/startLiveUpdates';
@@ -102,6 +103,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: 'Not found' }));
+  registerJsonParser(server);
   registerGracefulClose(server);
 
   await server.register(websocket, { options: { maxPayload: limits.socketMessageBytes } });

@@ -131,6 +131,19 @@ describe('DELETE /family', () => {
     expect(identifiers.filter((text) => dumpAfter.includes(text))).toEqual([]);
   });
 
+  test('deletes the address of a user who never completed Setup', async () => {
+    const user = await server.signIn();
+    await user.requestJson('DELETE', '/family');
+    expect(await dumpAllTables()).not.toContain(user.email);
+  });
+
+  test('accepts a JSON content type without a body', async () => {
+    const family = await server.createFamily();
+    const headers = { ...family.headers, 'Content-Type': 'application/json' };
+    const response = await fetch(`${server.url}/family`, { method: 'DELETE', headers });
+    expect(response.status).toBe(204);
+  });
+
   test('leaves other families as they are', async () => {
     const other = await server.createFamily();
     const before = await pullPage(other);

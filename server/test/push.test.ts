@@ -32,6 +32,12 @@ test('an accepted change returns the row exactly as a pull does', async () => {
   expect(accepted).toEqual([{ changeId: change.changeId, table: 'transactions', row }]);
 });
 
+test('an accepted changeId is returned in the case in which it was sent', async () => {
+  const changeId = '0190A1C2-7D10-7C3E-9A55-1F2E3D4C5B6A';
+  const { accepted } = await pushChanges(family, { ...buildLodgement(accountId, 100), changeId });
+  expect(accepted).toMatchObject([{ changeId }]);
+});
+
 test('a refused or malformed change does not block those behind it', async () => {
   const response = await pushChanges(
     family,
@@ -199,4 +205,12 @@ test("another family's use of the same row id and changeId changes only its own 
 
   expect(await family.pullRows('transactions')).toMatchObject([{ amountMinor: 500 }]);
   expect(await other.pullRows('transactions')).toMatchObject([{ amountMinor: 1 }]);
+});
+
+test('back pay past the limit of a batch is refused, and does not block other changes', async () => {
+  // Each schedule reaches back 12,584 days.
+  const fields = { childId: ava.id, amountMinor: 1, every: 'MONTH', startDate: '1990-01-01' };
+  const schedules = Array.from({ length: 8 }, () => buildChange('schedules', fields));
+  const { rejected } = await pushChanges(family, ...schedules, buildLodgement(accountId, 100));
+  expect(rejected).toMatchObject([{ changeId: schedules[7].changeId, reason: 'LIMIT_REACHED' }]);
 });

@@ -4,9 +4,18 @@ import { mergeRows, type Rows } from '@bank/domain/bank/tables';
 import type { Change } from '@bank/domain/changes/change';
 import { decideChange } from '@bank/domain/changes/decideChange';
 import { type Draft, stageRows } from '@bank/domain/changes/draft';
-import { isRefusal, type Refusal, refuseInvalid } from '@bank/domain/changes/refusal';
+import {
+  isRefusal,
+  type Refusal,
+  refuseAtLimit,
+  refuseInvalid,
+} from '@bank/domain/changes/refusal';
 import { createMember } from '@bank/domain/family/member';
+import { LIMITS } from '@bank/domain/limits';
+import { countBackPayDays } from '@bank/domain/schedules/countBackPayDays';
 import type { Session } from '../sessions/findSession';
+
+const TOO_MUCH_BACK_PAY = refuseAtLimit('That is too much back pay to save at once');
 
 export type ChangeVerdict = { ok: true } | Refusal;
 
@@ -44,8 +53,16 @@ export function decideBatch(
   const verdicts = new Map<string, ChangeVerdict>();
   const batches: Rows[] = [];
   let bank = initialBank;
+  // One small change can create thousands of rows, so the number of changes does not bound the work.
+  let remainingBackPayDays: number = LIMITS.backPayDaysPerBatch;
   for (const change of changes) {
     if (verdicts.has(change.changeId)) continue;
+    const backPayDays = countBackPayDays(bank, change, nowMs);
+    if (backPayDays > remainingBackPayDays) {
+      verdicts.set(change.changeId, TOO_MUCH_BACK_PAY);
+      continue;
+    }
+    remainingBackPayDays -= backPayDays;
     const decision = decideOneChange(bank, change, session, nowMs);
     if (isRefusal(decision)) {
       verdicts.set(change.changeId, decision);

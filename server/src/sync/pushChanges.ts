@@ -22,7 +22,10 @@ function toRejection(upsert: unknown, { reason, message, field }: Refusal) {
   return { changeId, id: row.id, reason, message, field };
 }
 
-function toAcceptance({ changeId, table, row }: Change, bank: Bank, actor: Actor) {
+/** `changeId` is returned as `upsert` spelled it, because clients compare it as text. */
+function toAcceptance(upsert: unknown, change: Change, bank: Bank, actor: Actor) {
+  const { table, row } = change;
+  const changeId = upsertIdsSchema.parse(upsert).changeId ?? change.changeId;
   const stored = findChangedRow(bank, table, row.id);
   const visibleRows = filterVisibleRows({ [table]: stored ? [stored] : [] }, actor, bank);
   return { changeId, table, row: visibleRows[table]?.[0] ?? null };
@@ -50,7 +53,7 @@ export async function pushChanges(
     const verdict = verdicts.get(parsed.data.changeId);
     if (!verdict) throw new Error(`No verdict for changeId=${parsed.data.changeId}`);
     if (isRefusal(verdict)) response.rejected.push(toRejection(upsert, verdict));
-    else response.accepted.push(toAcceptance(parsed.data, bank, session.actor));
+    else response.accepted.push(toAcceptance(upsert, parsed.data, bank, session.actor));
   }
   return response;
 }
