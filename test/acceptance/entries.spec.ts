@@ -73,6 +73,7 @@ test('a double tap on Post interest posts once', async ({ family, openDevice }) 
   await family.addTransactions([createLodgement(savingsAccountId, 10000, getDayInPastMonth(1))]);
   const page = await openDevice({ email: family.email });
   await getButton(page, 'Run monthly interest').click();
+  await expect(getButton(page, 'Post interest')).toBeEnabled();
 
   await doubleTap(getButton(page, 'Post interest'));
 

@@ -1,6 +1,7 @@
 import { findFamily } from '@bank/domain/bank/queries';
 import { act, screen } from '@testing-library/react-native';
 import { v7 as createId } from 'uuid';
+import type { TestDevice } from '../support/createTestDevice';
 import { flushPromises } from '../support/flushPromises';
 import { CODE, EMAIL, type MemoryServer } from '../support/MemoryServer';
 import { renderApp } from '../support/renderApp';
@@ -137,10 +138,23 @@ describe('entries', () => {
   });
 });
 
+/** Opens the preview and lets its double-tap guard expire. */
+async function openInterestPreview(device: TestDevice) {
+  await pressButton('Run monthly interest');
+  await screen.findByText('Post interest');
+  act(() => device.clock.advanceTime(1000));
+}
+
 describe('interest', () => {
-  test('posting last month lists its interest and bonus', async () => {
+  test('a double tap on Run monthly interest does not post', async () => {
     await renderApp({ seed: seedSavings });
     await pressButton('Run monthly interest');
+    expect(await screen.findByRole('button', { name: 'Post interest' })).toBeDisabled();
+  });
+
+  test('posting last month lists its interest and bonus', async () => {
+    const { device } = await renderApp({ seed: seedSavings });
+    await openInterestPreview(device);
     await pressButton('Post interest');
     expect(await screen.findByText('Interest posted')).toBeOnTheScreen();
     expect(screen.getByLabelText("Ava's Savings")).toHaveTextContent(/Interest €0\.25Bonus €0\.08/);
@@ -180,8 +194,7 @@ describe('offline', () => {
 
   test('interest cannot be posted', async () => {
     const { device } = await renderApp({ seed: seedSavings });
-    await pressButton('Run monthly interest');
-    await screen.findByText('Post interest');
+    await openInterestPreview(device);
     await act(async () => device.setOnline(false));
     expect(await screen.findByText('Connect to calculate interest')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Post interest' })).toBeDisabled();

@@ -10,6 +10,7 @@ import { useAnnouncement } from '../../ui/useAnnouncement';
 import { InterestList } from './InterestList';
 import { INTEREST_OFFLINE_MESSAGE } from './offlineMessage';
 import { SelectionControls } from './SelectionControls';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useInterestDay, type InterestFigures } from './useInterestDay';
 
 const TITLE = 'Run monthly interest';
@@ -39,6 +40,8 @@ export function InterestScreen({ navigation }: ScreenProps<'Interest'>) {
 function InterestPreview({ isOnline, onDone }: { isOnline: boolean; onDone: () => void }) {
   const interestDay = useInterestDay();
   const { figures, hasConflict } = interestDay;
+  // "Post interest" appears at the position of Home's "Run monthly interest".
+  const isDoubleTapPossible = useDoubleTapGuard();
   useAnnouncement(hasConflict ? CONFLICT_MESSAGE : undefined);
 
   if (interestDay.isPosted) {
@@ -62,7 +65,7 @@ function InterestPreview({ isOnline, onDone }: { isOnline: boolean; onDone: () =
           {hasConflict && <Notice tone="warning" message={CONFLICT_MESSAGE} />}
           <Button
             label="Post interest"
-            disabled={!isOnline || figures.runChanges.length === 0}
+            disabled={!isOnline || isDoubleTapPossible || figures.runChanges.length === 0}
             loading={interestDay.isPosting}
             onPress={interestDay.postInterest}
           />

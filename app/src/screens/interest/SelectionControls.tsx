@@ -1,5 +1,5 @@
-import { formatMonth } from '@bank/domain/calendar/formatDate';
-import type { Month } from '@bank/domain/calendar/month';
+import { formatDay, formatMonth } from '@bank/domain/calendar/formatDate';
+import { addMonths, getFirstDay, type Month } from '@bank/domain/calendar/month';
 import type { InterestBacklog } from '@bank/domain/interest/backlog';
 import { needsCatchUp, type InterestSelection } from '@bank/domain/interest/interestSelection';
 import { MonthSelector } from '../../ui/MonthSelector';
@@ -26,6 +26,7 @@ export function SelectionControls({
 }: SelectionControlsProps) {
   const [oldestWaitingMonth] = backlog.waitingMonths;
   const isSingleMonth = selection.type === 'RUN';
+  const isUpToDate = oldestWaitingMonth === undefined && backlog.outOfDateMonths.length === 0;
   return (
     <>
       {needsCatchUp(backlog) && (
@@ -41,6 +42,13 @@ export function SelectionControls({
           month={selection.month}
           max={lastMonth}
           onChange={(month) => onChange({ month })}
+        />
+      )}
+      {isUpToDate && (
+        <Notice
+          tone="success"
+          title="No interest is waiting"
+          message={`The next interest day is ${formatDay(getFirstDay(addMonths(lastMonth, 2)))}.`}
         />
       )}
       {isSingleMonth &&
