@@ -3,14 +3,17 @@ import { AppRoot } from './navigation/AppRoot';
 import type { Ports } from './ports';
 import { createClient } from './session/createClient';
 import { StateProvider } from './state/StateProvider';
+import { BrowserPageContext, type BrowserPage } from './ui/BrowserPageContext';
 
-/** Returns the root component. `reloadApp` restarts the whole program, where the platform can. */
-export function createApp(ports: Ports, reloadApp?: () => void): FunctionComponent {
+/** Returns the root component. Only the browser entry passes `browserPage`. */
+export function createApp(ports: Ports, browserPage: BrowserPage | null = null): FunctionComponent {
   const client = createClient(ports);
   return function App() {
     return (
       <StateProvider client={client}>
-        <AppRoot reloadApp={reloadApp} />
+        <BrowserPageContext value={browserPage}>
+          <AppRoot />
+        </BrowserPageContext>
       </StateProvider>
     );
   };

@@ -32,6 +32,12 @@ body {
   flex-direction: column;
 }
 
+/* An inset ring that follows its container's corners cannot be clipped by that container. */
+:where(:focus-visible) {
+  border-radius: inherit;
+  outline-offset: -2px;
+}
+
 @media (prefers-color-scheme: dark) {
   body {
     background: #111a13;

@@ -44,6 +44,30 @@ test("the browser's Back asks before it discards typed text", async ({ family, o
   await expect(page).toHaveURL('/');
 });
 
+test('closing the tab asks before it discards typed text', async ({ family, openDevice }) => {
+  const page = await openDevice({ email: family.email });
+  await getButton(page, 'Add child').click();
+  await getField(page, 'Name').fill('Ava');
+
+  const dialog = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await dialog).dismiss();
+
+  await expect(getField(page, 'Name')).toHaveValue('Ava');
+});
+
+test('a next step on Home disappears when it is done', async ({ family, openDevice }) => {
+  await family.addChild('Ava');
+  const page = await openDevice({ email: family.email });
+
+  await getButton(page, /^Set up pocket money/).click();
+  await getField(page, 'Amount').fill('5');
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /^Choose a teaching rate/)).toBeVisible();
+  await expect(getButton(page, /^Set up pocket money/)).toBeHidden();
+});
+
 test('a screen whose script failed to load opens after Try again', async ({
   family,
   openDevice,

@@ -17,24 +17,19 @@ import { AppThemeProvider } from '../ui/theme/AppThemeProvider';
 import { AudienceNavigator } from './AudienceNavigator';
 import { usePreloadedScreens } from './usePreloadedScreens';
 
-interface AppRootProps {
-  /** Reloads the page. Only the browser entry has one. */
-  reloadApp?: () => void;
-}
-
-export function AppRoot({ reloadApp }: AppRootProps) {
+export function AppRoot() {
   return (
     <AppThemeProvider>
       <KeyboardAvoidingRoot>
         <ErrorBoundary fallback={AppErrorScreen}>
-          <SessionSwitch reloadApp={reloadApp} />
+          <SessionSwitch />
         </ErrorBoundary>
       </KeyboardAvoidingRoot>
     </AppThemeProvider>
   );
 }
 
-function SessionSwitch({ reloadApp }: AppRootProps) {
+function SessionSwitch() {
   const { status } = useSession();
   const viewedChildId = useViewedChildId();
   const device = useDevice();
@@ -43,7 +38,7 @@ function SessionSwitch({ reloadApp }: AppRootProps) {
 
   if (status === 'loading') return null;
   if (status === 'storageFailed') return <StorageFailedScreen />;
-  if (status === 'newerData') return <NewerDataScreen reloadApp={reloadApp} />;
+  if (status === 'newerData') return <NewerDataScreen />;
   if (status === 'fetching') return <FetchingScreen />;
 
   const memberAudience = viewedChildId === null ? 'parent' : 'child';
@@ -51,11 +46,7 @@ function SessionSwitch({ reloadApp }: AppRootProps) {
   return (
     <FormatProvider locale={device.locale} currency={currency}>
       {/* The key discards the previous audience's stack, dialog and snackbar. */}
-      <AudienceNavigator
-        key={`${audience}/${viewedChildId}`}
-        audience={audience}
-        reloadApp={reloadApp}
-      />
+      <AudienceNavigator key={`${audience}/${viewedChildId}`} audience={audience} />
     </FormatProvider>
   );
 }

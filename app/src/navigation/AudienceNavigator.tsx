@@ -23,13 +23,11 @@ const screenOptions = {
 
 interface AudienceNavigatorProps {
   audience: Audience;
-  reloadApp?: () => void;
 }
 
 /** One audience's stack of routes. Memoised, because its parent renders on every save. */
 export const AudienceNavigator = memo(function AudienceNavigator({
   audience,
-  reloadApp,
 }: AudienceNavigatorProps) {
   const navigationTheme = createNavigationTheme(useAppTheme());
   return (
@@ -45,7 +43,7 @@ export const AudienceNavigator = memo(function AudienceNavigator({
                 <Stack.Screen key={route.name} name={route.name} options={{ title: route.title }}>
                   {(screenProps) => (
                     <ErrorBoundary fallback={RouteErrorScreen}>
-                      <LazyScreen route={route} screenProps={screenProps} reloadApp={reloadApp} />
+                      <LazyScreen route={route} screenProps={screenProps} />
                     </ErrorBoundary>
                   )}
                 </Stack.Screen>

@@ -1,5 +1,6 @@
-import type { FunctionComponent } from 'react';
+import { useContext, type FunctionComponent } from 'react';
 import { useIsOnline } from '../state/syncHooks';
+import { BrowserPageContext } from '../ui/BrowserPageContext';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { useLazyModule } from '../ui/lazyModule';
@@ -9,12 +10,12 @@ import type { Route } from './routeTable';
 interface LazyScreenProps {
   route: Route;
   screenProps: object;
-  reloadApp?: () => void;
 }
 
-export function LazyScreen({ route, screenProps, reloadApp }: LazyScreenProps) {
+export function LazyScreen({ route, screenProps }: LazyScreenProps) {
   const { value, hasFailed, retryLoad } = useLazyModule(route.screen);
   const isOnline = useIsOnline();
+  const browserPage = useContext(BrowserPageContext);
 
   if (value !== undefined) {
     const LoadedScreen = value as FunctionComponent<object>;
@@ -26,7 +27,7 @@ export function LazyScreen({ route, screenProps, reloadApp }: LazyScreenProps) {
 
   // Browsers may cache a failed import until the page reloads, and after an upgrade the server no
   // longer has the old file. Reloading offline could lose the page itself.
-  const recover = isOnline && reloadApp !== undefined ? reloadApp : retryLoad;
+  const recover = isOnline && browserPage !== null ? browserPage.reload : retryLoad;
   return (
     <Screen
       title={route.title}

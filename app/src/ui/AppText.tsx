@@ -21,10 +21,15 @@ interface AppTextProps extends TextProps {
   tone?: TextTone;
 }
 
-export function AppText({ variant = 'body', tone, style, ...textProps }: AppTextProps) {
+// Headings start large and scale less, so that their words fit a narrow screen.
+const MAX_HEADING_FONT_SCALE = 1.6;
+
+export function AppText({ variant = 'body', tone, style, ...ownProps }: AppTextProps) {
   const { colors } = useAppTheme();
   const defaultTone = variant === 'secondary' ? 'muted' : 'default';
   const color = colors[colourNamesByTone[tone ?? defaultTone]];
+  const maxFontSizeMultiplier = variant === 'heading' ? MAX_HEADING_FONT_SCALE : undefined;
+  const textProps = { maxFontSizeMultiplier, ...ownProps };
   const scaledStyle = useScaledTextStyle([textStyles[variant], { color }, style], textProps);
   return <Text {...textProps} style={scaledStyle} />;
 }

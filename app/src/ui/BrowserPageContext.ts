@@ -4,6 +4,7 @@ import { createContext } from 'react';
 export interface BrowserPage {
   /** The browser's text-size setting, which react-native-web neither reports nor applies. */
   fontScale: number;
+  reload: () => void;
   /** Makes the browser confirm a reload or close, until the returned function is called. */
   preventUnload: () => () => void;
 }

@@ -26,7 +26,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
           variant="title"
           role="heading"
           aria-level={1}
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}

@@ -1,4 +1,4 @@
-import { mdiShareVariantOutline, mdiTrayArrowDown } from '@mdi/js';
+import { mdiShareVariantOutline, mdiTrayArrowUp } from '@mdi/js';
 import { useState } from 'react';
 import type { ScreenProps } from '../../navigation/ScreenProps';
 import { useBank, useFamily } from '../../state/bankHooks';
@@ -42,7 +42,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
           onChange={setSelection}
         />
         <Button
-          icon={usesShareSheet ? mdiShareVariantOutline : mdiTrayArrowDown}
+          icon={usesShareSheet ? mdiShareVariantOutline : mdiTrayArrowUp}
           label="Export CSV"
           disabled={!isOnline}
           loading={saveExport.isPending}

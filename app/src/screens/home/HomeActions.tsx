@@ -27,7 +27,6 @@ export function HomeActions({ hasChildren }: { hasChildren: boolean }) {
         <Button
           compact
           variant={hasChildren ? 'tonal' : 'primary'}
-
           label="Add child"
           onPress={() => navigation.navigate('AddChild')}
         />

@@ -88,7 +88,12 @@ function ScheduleForm({ child, original }: { child: Child; original?: Schedule }
         {hasChanges && previewRows && <PaydayPreview rows={previewRows} />}
         <form.AppField name="savingsPercent" validators={{ onSubmit: validateSavingsPercent }}>
           {(field) => (
-            <field.PercentField selectTextOnFocus label="Share for Savings" inputMode="numeric" />
+            <field.PercentField
+              selectTextOnFocus
+              label="Share for Savings"
+              hint="The rest goes to Everyday."
+              inputMode="numeric"
+            />
           )}
         </form.AppField>
         {terms && <PaymentSplit {...terms} />}

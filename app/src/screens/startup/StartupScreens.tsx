@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { useSessionActions } from '../../state/sessionHooks';
 import { useIsOnline } from '../../state/syncHooks';
+import { BrowserPageContext } from '../../ui/BrowserPageContext';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { LoadingState } from '../../ui/LoadingState';
@@ -39,12 +41,13 @@ export function StorageFailedScreen() {
   );
 }
 
-export function NewerDataScreen({ reloadApp }: { reloadApp?: () => void }) {
+export function NewerDataScreen() {
+  const browserPage = useContext(BrowserPageContext);
   return (
     <ScreenLayout
       title="Update the app"
       width="form"
-      actions={reloadApp && <Button label="Reload" onPress={reloadApp} />}
+      actions={browserPage && <Button label="Reload" onPress={browserPage.reload} />}
     >
       <EmptyState
         title="A newer version saved this bank"

@@ -17,8 +17,8 @@ export function StatementPreview({ statement: { totals }, text }: StatementPrevi
   return (
     <>
       <LeafCard tinted>
-        <AppText variant="secondary">On {text.lastDay}</AppText>
-        <AmountText size="hero" tone="primary" mills={totals.closingMills} />
+        <AppText variant="label">On {text.lastDay}</AppText>
+        <AmountText size="hero" mills={totals.closingMills} />
       </LeafCard>
       <View>
         <ListRow title="At the start" trailing={<AmountText mills={totals.openingMills} />} />

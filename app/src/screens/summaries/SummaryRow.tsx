@@ -7,6 +7,7 @@ import { Badge } from '../../ui/Badge';
 import { useFormat } from '../../ui/FormatContext';
 import { useAppTheme } from '../../ui/theme/theme';
 import { layout, spacing } from '../../ui/theme/tokens';
+import { useFontScale } from '../../ui/useFontScale';
 import { useIsWide } from '../../ui/useIsWide';
 
 interface FigureProps {
@@ -45,7 +46,9 @@ interface SummaryRowProps {
 
 export function SummaryRow({ summary, headerAction, children }: SummaryRowProps) {
   const { colors } = useAppTheme();
-  const cellStyle = useIsWide() ? styles.wideCell : styles.narrowCell;
+  const fontScale = Math.max(1, useFontScale());
+  const columnCount = Math.max(1, Math.floor((useIsWide() ? 6 : 3) / fontScale));
+  const cellStyle = [styles.cell, { minWidth: `${Math.floor(100 / columnCount)}%` as const }];
   const monthName = useFormat().formatMonth(summary.month);
   const figures: FigureProps[] = [
     { label: 'Opening', mills: summary.openingMills },
@@ -109,6 +112,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
     paddingBottom: spacing.sm,
   },
-  narrowCell: { flexGrow: 1, minWidth: '33%', paddingEnd: spacing.sm },
-  wideCell: { flexGrow: 1, minWidth: '16%', paddingEnd: spacing.sm },
+  cell: { flexGrow: 1, paddingEnd: spacing.sm },
 });

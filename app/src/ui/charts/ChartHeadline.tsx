@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../AmountText';
 import { AppText } from '../AppText';
 import { useFormat } from '../FormatContext';
-import { spacing, textStyles } from '../theme/tokens';
+import { layout, spacing, textStyles } from '../theme/tokens';
 import type { ChartData } from './ChartSeries';
 import { ChartTableButton } from './ChartTableButton';
 
@@ -18,14 +18,12 @@ interface ChartHeadlineProps {
 export function ChartHeadline({ caption, mills, data }: ChartHeadlineProps) {
   const isLong = useFormat().formatMoney(mills).length > MAX_HERO_LENGTH;
   return (
-    <View>
-      <View style={styles.captionRow}>
-        <AppText tone="muted" style={styles.caption}>
-          {caption}
-        </AppText>
-        <View style={styles.tableButton}>
-          <ChartTableButton {...data} />
-        </View>
+    <View style={styles.container}>
+      <AppText tone="muted" style={styles.caption}>
+        {caption}
+      </AppText>
+      <View style={styles.tableButton}>
+        <ChartTableButton {...data} />
       </View>
       <AmountText
         testID="chart-amount"
@@ -38,18 +36,13 @@ export function ChartHeadline({ caption, mills, data }: ChartHeadlineProps) {
 }
 
 const styles = StyleSheet.create({
-  captionRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginTop: -spacing.md,
-  },
-  caption: { flex: 1 },
-  tableButton: { marginEnd: -spacing.md },
+  // The container covers the button, because Android ignores touches outside a parent's bounds.
+  container: { margin: -spacing.md, marginBottom: 0, padding: spacing.md, paddingBottom: 0 },
+  caption: { marginEnd: layout.touchTarget },
+  tableButton: { position: 'absolute', top: 0, end: 0 },
   // One line height for both sizes, so that nothing moves under a dragging finger.
   amount: {
     lineHeight: textStyles.heroAmount.lineHeight,
-    marginTop: -spacing.md,
     alignSelf: 'flex-start',
   },
 });
