@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useAppTheme } from './theme/theme';
-import { layout, spacing } from './theme/tokens';
+import { layout, spacing, wrappingItem } from './theme/tokens';
 import { useFontScale } from './useFontScale';
 
 /** With less room than this for the text, `trailing` wraps below it. */
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: wrappingItem,
 });

@@ -14,7 +14,7 @@ import { Icon } from '../../ui/Icon';
 import { LeafCard } from '../../ui/LeafCard';
 import { useSnackbar } from '../../ui/SnackbarProvider';
 import { useAppTheme } from '../../ui/theme/theme';
-import { layout, spacing } from '../../ui/theme/tokens';
+import { layout, spacing, wrappingItem } from '../../ui/theme/tokens';
 import { REPEAT_NAMES } from './repeatNames';
 
 const STATUS_LINES = {
@@ -73,7 +73,7 @@ export function ChildJobCard({ job, childId }: { job: Job; childId: string }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.md },
   header: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  title: { ...wrappingItem, flexBasis: 160 },
   status: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,12 @@ export const layout = {
   contentMaxWidth: 1080,
 } as const;
 
+/**
+ * For the item that fills a row with `flexWrap`. It has no `flexShrink`, because on phones Yoga
+ * ignores the `flexBasis` of a row's only item that grows and shrinks, and the row never wraps.
+ */
+export const wrappingItem = { flexGrow: 1, maxWidth: '100%' } satisfies ViewStyle;
+
 function createLeafShape(largeRadius: number) {
   return {
     borderTopLeftRadius: largeRadius,
