@@ -21,7 +21,7 @@ export function createPhoneJestConfig(platform) {
     preset: '@react-native/jest-preset',
     displayName: platform,
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
-    testMatch: ['<rootDir>/test/flows/**/*.test.tsx'],
+    testMatch: ['<rootDir>/test/flows/*.test.tsx', `<rootDir>/test/flows/${platform}/*.test.tsx`],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   };

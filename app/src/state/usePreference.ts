@@ -1,18 +1,21 @@
-import { useCallback } from 'react';
 import type { Outcome } from '../session/outcome';
 import { useClient, useEngineState } from './StateProvider';
 
 type PreferenceName = `simpleMode/${string}` | `celebrated/${string}` | 'nextStepsHidden';
 
-/** A flag that is stored on this device only, and is off by default. */
+/** Flags that are stored on this device only, and are off by default. */
+export function usePreferences() {
+  const { setPreference } = useClient().bank;
+  const names = useEngineState((state) => state.preferences);
+  return {
+    getPreference: (name: PreferenceName) => names.has(name),
+    setPreference: (name: PreferenceName, isOn: boolean) => setPreference(name, isOn),
+  };
+}
+
 export function usePreference(
   name: PreferenceName,
 ): [boolean, (isOn: boolean) => Promise<Outcome>] {
-  const { setPreference } = useClient().bank;
-  const isOn = useEngineState((state) => state.preferences.has(name));
-  const setIsOn = useCallback(
-    (value: boolean) => setPreference(name, value),
-    [setPreference, name],
-  );
-  return [isOn, setIsOn];
+  const { getPreference, setPreference } = usePreferences();
+  return [getPreference(name), (isOn) => setPreference(name, isOn)];
 }

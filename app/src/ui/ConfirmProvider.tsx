@@ -1,4 +1,5 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -21,10 +22,11 @@ const ConfirmContext = createContext<Confirm | null>(null);
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
-  const confirm = useCallback<Confirm>(
-    (options) => new Promise((resolve) => setPending({ ...options, resolve })),
-    [],
-  );
+  const confirm = useCallback<Confirm>((options) => {
+    // A dialog does not avoid a keyboard that was open before it.
+    Keyboard.dismiss();
+    return new Promise((resolve) => setPending({ ...options, resolve }));
+  }, []);
 
   function closeDialog(isConfirmed: boolean) {
     pending?.resolve(isConfirmed);

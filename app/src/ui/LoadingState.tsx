@@ -6,8 +6,8 @@ import { spacing } from './theme/tokens';
 export function LoadingState({ label }: { label: string }) {
   const { colors } = useAppTheme();
   return (
-    <View style={styles.container}>
-      <ActivityIndicator size="large" color={colors.primary} aria-label={label} />
+    <View accessible role="progressbar" aria-label={label} style={styles.container}>
+      <ActivityIndicator size="large" color={colors.primary} aria-hidden />
       <AppText tone="muted" aria-hidden>
         {label}
       </AppText>

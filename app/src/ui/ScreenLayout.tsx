@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from './Notice';
 import { ScreenHeader } from './ScreenHeader';
+import { ScreenScrollView } from './ScreenScrollView';
 import { useAppTheme } from './theme/theme';
 import { layout, spacing } from './theme/tokens';
 
@@ -44,6 +45,7 @@ export function ScreenLayout({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const column = width === 'form' ? styles.formColumn : styles.wideColumn;
+  const hasBottomBar = Boolean(actions) || errorMessage !== undefined;
   const safeArea = {
     paddingTop: insets.top,
     paddingRight: insets.right,
@@ -59,20 +61,15 @@ export function ScreenLayout({
       </View>
       <View style={styles.fill}>
         {scrollable ? (
-          <ScrollView
-            // Content without a control must still scroll by keyboard.
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content]}
-          >
+          <ScreenScrollView contentContainerStyle={[column, styles.content]}>
             {children}
-          </ScrollView>
+          </ScreenScrollView>
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}
         {overlay}
       </View>
-      {Boolean(actions) && (
+      {hasBottomBar && (
         <View style={[styles.actionBar, { borderTopColor: colors.outlineVariant }]}>
           <View style={[styles.formColumn, styles.actions]}>
             {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}

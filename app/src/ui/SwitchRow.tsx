@@ -33,11 +33,13 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Swi
         {description !== undefined && <AppText variant="secondary">{description}</AppText>}
       </Pressable>
       <Switch
-        aria-label={label}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={label}
         trackColor={trackColours}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
+        style={styles.switch}
       />
     </View>
   );
@@ -46,4 +48,6 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Swi
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   text: { flex: 1, minHeight: layout.touchTarget, justifyContent: 'center' },
+  // The default on iOS is `flex-start`.
+  switch: { alignSelf: 'center' },
 });

@@ -1,5 +1,6 @@
-import { useRef } from 'react';
+import { useContext, useRef } from 'react';
 import type { GestureResponderEvent, GestureResponderHandlers } from 'react-native';
+import { SetScrollEnabledContext } from './ScreenScrollView';
 
 const TAP_SLOP = 8;
 
@@ -17,6 +18,7 @@ function classifyGesture(deltaX: number, deltaY: number): GestureKind {
 export function useScrubGesture(onTouch: (x: number, y: number) => void): GestureResponderHandlers {
   const startRef = useRef({ locationX: 0, locationY: 0, pageX: 0, pageY: 0 });
   const kindRef = useRef<GestureKind>('tap');
+  const setScrollEnabled = useContext(SetScrollEnabledContext);
 
   function trackTouch({ nativeEvent }: GestureResponderEvent, reportedKind: GestureKind) {
     const start = startRef.current;
@@ -35,7 +37,15 @@ export function useScrubGesture(onTouch: (x: number, y: number) => void): Gestur
       startRef.current = { locationX, locationY, pageX, pageY };
       kindRef.current = 'tap';
     },
-    onResponderMove: (event) => trackTouch(event, 'horizontal'),
-    onResponderRelease: (event) => trackTouch(event, 'tap'),
+    onResponderMove(event) {
+      trackTouch(event, 'horizontal');
+      // A native scroll view takes a touch that drifts vertically, without a termination request.
+      if (kindRef.current === 'horizontal') setScrollEnabled?.(false);
+    },
+    onResponderRelease(event) {
+      trackTouch(event, 'tap');
+      setScrollEnabled?.(true);
+    },
+    onResponderTerminate: () => setScrollEnabled?.(true),
   };
 }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Modal, ScrollView } from 'react-native';
 import { v7 as createId } from 'uuid';
 import { renderApp } from '../support/renderApp';
 import { pressButton } from '../support/userActions';
@@ -32,12 +32,22 @@ async function openChart(screenName, chartName) {
   return chart;
 }
 
-function dragOnChart(chart, { deltaX, deltaY }) {
+/** Returns the function that lifts the finger. */
+function startDrag(chart, { deltaX, deltaY }) {
   const start = { locationX: 200, locationY: 100, pageX: 230, pageY: 300 };
   const end = { nativeEvent: { pageX: start.pageX + deltaX, pageY: start.pageY + deltaY } };
   fireEvent(chart, 'responderGrant', { nativeEvent: start });
   fireEvent(chart, 'responderMove', end);
-  fireEvent(chart, 'responderRelease', end);
+  return () => fireEvent(chart, 'responderRelease', end);
+}
+
+function dragOnChart(chart, deltas) {
+  const endDrag = startDrag(chart, deltas);
+  endDrag();
+}
+
+function isScrollEnabled() {
+  return screen.UNSAFE_getAllByType(ScrollView).at(-1).props.scrollEnabled;
 }
 
 function listAxisLabels(chart) {
@@ -66,6 +76,14 @@ describe('the story chart', () => {
     const chart = await openChart(/^My money's story/, STORY_CHART);
     dragOnChart(chart, { deltaX: -30, deltaY: 2 });
     expect(screen.getByTestId('chart-amount')).toHaveTextContent('€110.00');
+  });
+
+  test('disables scrolling for the duration of a horizontal drag', async () => {
+    const chart = await openChart("My money's story", STORY_CHART);
+    const endDrag = startDrag(chart, { deltaX: -30, deltaY: 2 });
+    expect(isScrollEnabled()).toBe(false);
+    endDrag();
+    expect(isScrollEnabled()).toBe(true);
   });
 
   test('leaves a vertical drag to the scroll view', async () => {
@@ -117,4 +135,20 @@ test('with reduced motion, the celebration appears without animating', async () 
   await screen.findByText('You did it!');
   const [petal] = screen.getAllByTestId('petal', { includeHiddenElements: true });
   expect(petal).toHaveStyle({ transform: [{ rotate: '0deg' }, { translateY: -54 }] });
+});
+
+test('two reached goals are celebrated in the same modal', async () => {
+  const { server, seeded: ava } = await renderApp({ seed: seedSavings });
+  for (const name of ['Kite', 'Ball']) {
+    const goal = { id: createId(), childId: ava.id, name, emoji: '🪁', amountMinor: 2_000 };
+    await act(async () => server.applyEdit({ table: 'goals', row: goal }));
+  }
+  await handOver();
+  await screen.findByText(/for Kite/);
+  const firstModal = screen.UNSAFE_getByType(Modal).instance;
+
+  await pressButton('Hooray!');
+
+  expect(screen.getByText(/for Ball/)).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(Modal).instance === firstModal).toBe(true);
 });

@@ -7,6 +7,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Screen } from '../../ui/Screen';
 import { useSnackbar } from '../../ui/SnackbarProvider';
 import { TextBox } from '../../ui/TextBox';
+import { useAndroidBack } from '../../ui/useAndroidBack';
 import { useSingleFieldForm } from './useSingleFieldForm';
 
 export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
@@ -14,6 +15,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   const showSnackbar = useSnackbar();
   const [isResending, startResending] = useTransition();
   const form = useSingleFieldForm({ schema: codeSchema, onSubmit: (code) => signIn(email, code) });
+  useAndroidBack(onChangeEmail);
 
   async function resendCode() {
     form.clearText();

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useStore, type AnyFormApi } from '@tanstack/react-form';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 import { useConfirm } from '../ConfirmProvider';
 import { useUnloadGuard } from './useUnloadGuard';
 
@@ -16,6 +17,12 @@ export function useDiscardGuard(form: AnyFormApi): () => void {
   const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
 
   useUnloadGuard(form);
+  // iOS undoes a prevented swipe with a transition, and a Modal that opens during it can freeze the
+  // app: https://github.com/software-mansion/react-native-screens/issues/2125
+  useEffect(() => {
+    if (Platform.OS === 'ios') navigation.setOptions({ gestureEnabled: !hasChanges });
+  }, [navigation, hasChanges]);
+
   usePreventRemove(hasChanges, async ({ data }) => {
     const canLeave =
       isDisabledRef.current ||
