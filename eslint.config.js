@@ -79,6 +79,10 @@ const hermesRules = {
       selector: `Property[key.name=/^(${MISSING_INTL_OPTIONS.join('|')})$/]`,
       message: HERMES_MESSAGE,
     },
+    ...['JSXText[value=/\\S/]', 'JSXExpressionContainer > Literal'].map((text) => ({
+      selector: `JSXElement:not([openingElement.name.name=/Text$/]) > ${text}`,
+      message: 'On phones, a string must be inside a Text component.',
+    })),
     { selector: 'ForOfStatement[await=true]', message: HERMES_MESSAGE },
     { selector: ':function[async=true][generator=true]', message: HERMES_MESSAGE },
     {
