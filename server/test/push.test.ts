@@ -214,3 +214,11 @@ test('back pay past the limit of a batch is refused, and does not block other ch
   const { rejected } = await pushChanges(family, ...schedules, buildLodgement(accountId, 100));
   expect(rejected).toMatchObject([{ changeId: schedules[7].changeId, reason: 'LIMIT_REACHED' }]);
 });
+
+test('an undo is accepted in a later batch than its delete', async () => {
+  const original = buildLodgement(accountId, 2000);
+  const { id } = original.row;
+  await pushChanges(family, original, buildChange('transactions', { id, deleted: true }));
+  await pushChanges(family, buildLodgement(accountId, 2000, { copyOfId: id }));
+  expect(await pullBalance(family, accountId)).toBe(2000);
+});

@@ -13,7 +13,11 @@ import {
 } from './readRow';
 import { getExcerpt, normaliseLabel, type SheetRow } from './sheet';
 
-const TOTAL_LABEL = /\b((sub)?totals?|sum|summe|gesamt|totaal|balance|saldo|net|average)\b/;
+const TOTAL_LABEL = /\b((sub)?totals?|summe|gesamt|totaal|saldo|average)\b/;
+/** These also occur in notes, such as "Balance bike", so they mark a total only beside the sum. */
+const SUMMARY_WORD = /\b(balance|sum|net)\b/;
+const SUMMARY_LABEL =
+  /^((closing|final|current|ending|end|new|account|net) )?(balance|sum|net)( (change|amount|now|today))?$/;
 const DATED_TOTAL_LABEL = /^((grand |sub ?)?totals?|(closing|final|current|ending) balance)$/;
 const OPENING_LABEL = /^((opening|starting|start|initial) )?balance$|\b(brought|carried) forward$/;
 
@@ -55,8 +59,9 @@ function checkUndatedRow(
   const figures = readFigures(row, context);
   const isSum = sums.entryCount > 1 && !isProblem(figures) && statesSum(figures, sums);
   const isUnlabelled = dateCell === '' && readNote(row, context) === '';
-  const needsSum = isUnlabelled || hasLabel(row, OPENING_LABEL);
-  if (needsSum ? isSum : hasLabel(row, TOTAL_LABEL)) return null;
+  const mayBeOpening = hasLabel(row, OPENING_LABEL);
+  if (isSum && (isUnlabelled || mayBeOpening || hasLabel(row, SUMMARY_WORD))) return null;
+  if (!mayBeOpening && (hasLabel(row, TOTAL_LABEL) || hasLabel(row, SUMMARY_LABEL))) return null;
 
   const message =
     dateCell === '' ? 'The date is missing' : `The date "${getExcerpt(dateCell)}" cannot be read`;

@@ -44,8 +44,12 @@ export function detectKindConvention(table: Table, options: ImportOptions): Kind
   const requestedKinds = indexRequestedKinds(options);
   const kindsByCell = new Map<Cell, StatedKind>();
   const unknownKinds = new Map<string, string>();
+  // In a file that pays no interest, "Bonus" is a reward, which must not close any month.
+  const isBonusInterest =
+    hasExactKinds || kindCells.some((cell) => findStatedKind(cell) === 'INTEREST');
   for (const cell of kindCells) {
-    const stated = findStatedKind(cell);
+    const isReward = !isBonusInterest && normaliseLabel(cell) === 'bonus';
+    const stated = isReward ? 'LODGEMENT' : findStatedKind(cell);
     const lacksDirection = !stated || (stated === 'TRANSFER' && !hasExactKinds);
     const isUnknown = requiresKind && lacksDirection;
     if (isUnknown) unknownKinds.set(normaliseLabel(cell), getExcerpt(cell));

@@ -41,6 +41,8 @@ describe('layouts that give the same two entries', () => {
     'Total|1016.75|',
     '|1016.75|March total',
     '|1016.75|',
+    '|1016.75|Balance at end of March',
+    'Net change|-3.25|',
     '2024-03-31|1016.75|Closing balance',
     '2024-04-01|1016.75|Brought forward',
     '2024-04-01||',
@@ -61,6 +63,14 @@ describe('interest', () => {
   ])('money in with the note "%s" is %s', (note, kind) => {
     const entries = listEntries(['Date|Amount|Note', `2024-03-31|1|${note}`]);
     expect(entries).toEqual([['2024-03-31', kind, 1000]]);
+  });
+
+  test.each([
+    ['Deposit', 'LODGEMENT'],
+    ['Interest', 'BONUS'],
+  ])('beside the kind "%s", the kind "Bonus" is %s', (otherKind, expectedKind) => {
+    const lines = ['Date|Amount|Type', `2024-03-31|1|${otherKind}`, '2024-03-31|5|Bonus'];
+    expect(listEntries(lines)[1]).toEqual(['2024-03-31', expectedKind, 5000]);
   });
 
   test('an interest column adds an entry beside the deposit of its row', () => {
@@ -120,6 +130,8 @@ describe('bad rows', () => {
   test.each([
     ['2024-02-30|5|', 'The date "2024-02-30" cannot be read'],
     ['|5|Sweets', 'The date is missing'],
+    ['|-5|Fishing net', 'The date is missing'],
+    ['2024-02-30|-5|Balance bike', 'The date "2024-02-30" cannot be read'],
     ['1989-12-31|5|', 'is before 1 Jan 1990'],
     ['2024-06-16|5|', 'is in the future'],
     ['2024-03-02||Sweets', 'The amount is missing'],
