@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { findAxeViolations } from '../support/accessibility/findAxeViolations';
 import { signInOnPage } from '../support/device';
-import { findAccessibilityViolations } from '../support/findAccessibilityViolations';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getText } from '../support/locators';
 
@@ -45,7 +45,7 @@ test('a parent imports, undoes, exports, deletes the bank and restores it', asyn
     await page.goto(`/data/import?accountId=${ava.savingsAccountId}`);
     await previewSheet(page);
     await expect(getText(page, /Months up to March 2024/)).toBeVisible();
-    expect(await findAccessibilityViolations(page)).toEqual([]);
+    expect(await findAxeViolations(page)).toEqual([]);
     await getButton(page, 'Import').click();
     await expect(getText(page, '3 entries imported')).toBeVisible();
   });

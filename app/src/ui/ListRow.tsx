@@ -9,7 +9,7 @@ import { layout, spacing, wrappingItem } from './theme/tokens';
 import { useFontScale } from './useFontScale';
 
 /** With less room than this for the text, `trailing` wraps below it. */
-const MIN_TEXT_WIDTH = 120;
+const MIN_TEXT_WIDTH = 108;
 
 interface ListRowProps {
   title: string;
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
   text: wrappingItem,

@@ -39,7 +39,7 @@ export function RestoreScreen() {
     >
       <EmptyState
         title="Pick up where you left off"
-        message="Every child, balance, goal and pocket money plan comes back, and pocket money due since the backup is paid. Afterwards, invite other grown-ups and pair children's devices again."
+        message="The whole bank comes back, with any pocket money due since. Then invite other grown-ups and connect children's devices again."
       />
       {file && (
         <ListRow
