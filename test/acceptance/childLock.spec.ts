@@ -1,11 +1,8 @@
-import { createRequire } from 'node:module';
 import { issuePairingCode } from '../../dev/api/familyMembers';
+import { getRoutes } from '../support/appRoutes';
 import { enterPin, handOver, PIN } from '../support/childView';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getScreenTitle, getText } from '../support/locators';
-
-// The app workspace is CommonJS, so an ES module cannot import its exports by name.
-const { getRoutes } = createRequire(import.meta.url)('../../app/src/navigation/routeTable');
 
 function fillPath({ path }, child) {
   return `/${path.replace(':childId', child.id).replace(/:\w+/, child.savingsAccountId)}`;
