@@ -79,8 +79,10 @@ export function detectDecimalMark(
   if (!ambiguous) return { mark: null, problem: null };
   if (counts['.'] > counts[',']) return { mark: '.', problem: null };
   if (counts[','] > counts['.']) return { mark: ',', problem: null };
-  if (scale === 0) return { mark: ambiguous.digits.includes(',') ? '.' : ',', problem: null };
-  if (impliedMark) return { mark: impliedMark, problem: null };
+  // Without decimals the separator should group thousands, unless `impliedMark` contradicts that.
+  const markIfGrouped = ambiguous.digits.includes(',') ? '.' : ',';
+  const mark = scale === 0 ? markIfGrouped : impliedMark;
+  if (mark && mark === (impliedMark ?? mark)) return { mark, problem: null };
   const message = `"${ambiguous.digits}" can be read in two ways. Which mark does this file use for decimals?`;
   return { mark: null, problem: { line: ambiguous.line, message, option: 'decimalMark' } };
 }

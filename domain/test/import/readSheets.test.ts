@@ -1,3 +1,4 @@
+import { readSheets } from '../../src/import/readSheets';
 import { readLines } from '../support/readLines';
 
 function listEntries(lines, options?, scale?) {
@@ -168,4 +169,11 @@ describe('fixes', () => {
     expect(readLines(lines).problems).toMatchObject([{ fix }]);
     expect(readLines(lines, { fixes: [fix] }).entries.slice(1)).toMatchObject(expected);
   });
+});
+
+test('"1.234" from a comma-separated file is asked about in a currency without decimals', () => {
+  const rows = [{ line: 1, cells: ['2024-01-02', '1.234'] }];
+  const sheet = { name: '', rows, impliedDecimalMark: '.' };
+  const { problems } = readSheets([sheet], {}, { scale: 0, today: '2024-06-15' });
+  expect(problems).toMatchObject([{ option: 'decimalMark' }]);
 });
