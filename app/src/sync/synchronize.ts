@@ -10,6 +10,15 @@ import { splitIntoBatches } from './splitIntoBatches';
 /** These 4xx statuses say nothing about the body, so the same batch is sent again later. */
 const RETRYABLE_STATUSES = [401, 408, 425, 429];
 
+const rejectionSchema = pushResponseSchema.shape.rejected.element;
+
+/** The contract lets a server add reasons. An unknown one is still a verdict, with its message. */
+const verdictsSchema = pushResponseSchema.extend({
+  rejected: rejectionSchema
+    .extend({ reason: rejectionSchema.shape.reason.catch('INVALID') })
+    .array(),
+});
+
 function isBodyRefusal(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
@@ -29,7 +38,7 @@ async function pushBatch(
     method: 'POST',
     path: '/sync',
     body,
-    schema: pushResponseSchema,
+    schema: verdictsSchema,
   });
   const acceptedIds = new Set(response.accepted.map((verdict) => verdict.changeId));
   const rejectionsById = new Map(response.rejected.map((verdict) => [verdict.changeId, verdict]));

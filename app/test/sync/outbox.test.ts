@@ -145,6 +145,24 @@ describe('sending', () => {
     },
   );
 
+  test('lists a change that the server refuses with an unknown reason', async () => {
+    const { server, device, client, createEntry } = await setUpFamily();
+    device.handleRequest = async (request) => {
+      if (!isPush(request)) return server.handleRequest(request);
+      const [{ changeId, row }] = JSON.parse(request.body).upserts;
+      const rejection = { changeId, id: row.id, reason: 'NEW_REASON', message: 'Not today' };
+      return createJsonResponse(200, { accepted: [], rejected: [rejection] });
+    };
+
+    await client.bank.submitEdit(createEntry(100));
+    await flushPromises();
+
+    expect(client.store.getState()).toMatchObject({
+      unsentCount: 0,
+      refusals: [{ refusal: { message: 'Not today' } }],
+    });
+  });
+
   test('isolates the change for which a whole batch gets a 4xx', async () => {
     const { server, device, client, createEntry, getBalance } = await setUpFamily();
     device.handleRequest = async (request) =>
