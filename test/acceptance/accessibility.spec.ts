@@ -16,8 +16,9 @@ import { openPath } from '../support/openPath';
 const require = createRequire(import.meta.url);
 const { getRoutes } = require('../../app/src/navigation/routeTable');
 
+const SMALL_VIEWPORT = { width: 320, height: 568 };
 /** Tall, because axe cannot measure the contrast of text that is scrolled out of view. */
-const VIEWPORT = { width: 320, height: 1400 };
+const TALL_VIEWPORT = { width: 320, height: 1400 };
 const DEFAULT_FONT_SIZE_PX = 16;
 const COLOUR_RULES = ['color-contrast'];
 const FALLBACK_HEADINGS = /Loading|Not found|Something went wrong/;
@@ -103,11 +104,12 @@ async function checkSimpleMode(page, checkScreen) {
 
 async function checkAudience(page, audience, params = {}) {
   const passes = [
-    { fontScale: 2, checkScreen: checkLayout },
-    { fontScale: 1, checkScreen: checkAllRules },
+    { fontScale: 2, viewport: SMALL_VIEWPORT, checkScreen: checkLayout },
+    { fontScale: 1, viewport: TALL_VIEWPORT, checkScreen: checkAllRules },
   ];
-  for (const { fontScale, checkScreen } of passes) {
+  for (const { fontScale, viewport, checkScreen } of passes) {
     await test.step(`${audience} routes at ${fontScale * 100}% text`, async () => {
+      await page.setViewportSize(viewport);
       await setBrowserFontSize(page, fontScale * DEFAULT_FONT_SIZE_PX);
       for (const route of getRoutes(audience)) {
         await checkRoute(page, route, params, checkScreen);
@@ -150,7 +152,6 @@ test('every route passes axe, fits 320 px at 200% text and is keyboard-operable'
   test.slow();
   const user = await backend.signIn();
   const page = await openDevice({
-    viewport: VIEWPORT,
     reducedMotion: 'reduce',
     serviceWorkers: 'block',
   });

@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: layout.cornerRadius,
+    outlineOffset: layout.focusRingOffset,
   },
 });

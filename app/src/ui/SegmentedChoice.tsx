@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     minHeight: layout.touchTarget,
     paddingHorizontal: spacing.sm,
     borderRadius: layout.cornerRadius,
+    outlineOffset: layout.focusRingOffset,
   },
   label: { flexShrink: 1, textAlign: 'center' },
 });

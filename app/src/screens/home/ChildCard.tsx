@@ -49,7 +49,9 @@ export const ChildCard = memo(function ChildCard({ child, everyday, totalMills }
               </AppText>
               <View style={styles.amounts}>
                 <AmountText mills={totalMills} size="large" />
-                <AppText variant="secondary">Can spend {spendable}</AppText>
+                <AppText variant="secondary" style={styles.spendable}>
+                  Can spend {spendable}
+                </AppText>
               </View>
             </View>
             <Icon path={mdiChevronRight} color={colors.onSurfaceVariant} />
@@ -110,5 +112,6 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   amounts: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  spendable: { textAlign: 'right' },
   actions: { padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -48,7 +48,7 @@ export function SelectionControls({
         <Notice
           tone="success"
           title="No interest is waiting"
-          message={`The next interest day is ${formatDay(getFirstDay(addMonths(lastMonth, 2)))}.`}
+          message={`This month's can be paid from ${formatDay(getFirstDay(addMonths(lastMonth, 2)))}.`}
         />
       )}
       {isSingleMonth &&

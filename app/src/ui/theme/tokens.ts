@@ -5,6 +5,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const layout = {
   touchTarget: 48,
   cornerRadius: 10,
+  /** Separates the focus ring from a control with a strong fill. */
+  focusRingOffset: 2,
   wideBreakpoint: 720,
   formMaxWidth: 520,
   contentMaxWidth: 1080,
