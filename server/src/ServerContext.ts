@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { FamilyQueue } from './bank/createFamilyQueue';
 import type { Clock } from './clock';
+import type { Database } from './database/createDatabase';
 import type { Db } from './database/Tables';
 import type { ServerLimits } from './limits';
 import type { LiveUpdates } from './live/startLiveUpdates';
@@ -10,6 +11,7 @@ import type { CodeSender } from './signIn/CodeSender';
 /** The dependencies that `createServer` hands to every use case. */
 export interface ServerContext {
   db: Db;
+  runPipelinedTransaction: Database['runPipelinedTransaction'];
   clock: Clock;
   codeSender: CodeSender;
   accessTokens: AccessTokens;

@@ -54,6 +54,7 @@ async function createContext(
   const hashKey = Buffer.from(hkdfSync('sha256', options.jwtSecret, '', 'hashSecret', 32));
   return {
     db: options.database.db,
+    runPipelinedTransaction: options.database.runPipelinedTransaction,
     clock: options.clock,
     codeSender: options.codeSender,
     accessTokens: await createAccessTokens(options.jwtSecret),

@@ -50,7 +50,7 @@ export async function withFamilyLock<Result>(
   work: (family: LockedFamily) => Promise<Result>,
 ): Promise<Result> {
   const { result, hasWrittenRows } = await context.enqueueForFamily(familyId, () =>
-    context.db.transaction().execute(async (db) => {
+    context.runPipelinedTransaction(async (db) => {
       const family = await lockFamily(db, familyId);
       return { result: await work(family), hasWrittenRows: family.hasWrittenRows() };
     }),

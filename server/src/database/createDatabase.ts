@@ -1,11 +1,13 @@
 import { userInfo } from 'node:os';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { createPreparingPool } from './createPreparingPool';
-import type { Db, Tables } from './Tables';
+import { createQueryBuilder } from './createQueryBuilder';
+import { runPipelinedTransaction } from './runPipelinedTransaction';
+import type { Db } from './Tables';
 
 export interface Database {
   db: Db;
+  runPipelinedTransaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Creates an unconnected client outside the pool, for LISTEN. */
   createClient(): pg.Client;
   close(): Promise<void>;
@@ -40,12 +42,11 @@ export function createDatabase(url: string, poolSize = 10): Database {
     // Releases a family's lock when the process that holds it has lost its connection silently.
     idle_in_transaction_session_timeout: 60_000,
   };
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPreparingPool({ ...config, max: poolSize }) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const pool = createPreparingPool({ ...config, max: poolSize, pipeline: true });
+  const db = createQueryBuilder(pool);
   return {
     db,
+    runPipelinedTransaction: (work) => runPipelinedTransaction(pool, work),
     createClient: () => new pg.Client({ ...config, query_timeout: 10_000 }),
     close: () => db.destroy(),
   };

@@ -8,6 +8,12 @@ const MAX_PREPARED_PARAMETER_COUNT = 100;
 /** `pg` discards a failed connection itself, and the query that used it rejects with the error. */
 function ignoreConnectionError(): void {}
 
+/** Combines the statements of one tick into one system call. */
+function corkUntilNextTick({ connection }: pg.PoolClient): void {
+  connection.stream.cork();
+  process.nextTick(() => connection.stream.uncork());
+}
+
 /**
  * Adapts a `pg` pool for Kysely. It names each statement, so that PostgreSQL parses and plans it once
  * for each connection, and reports connection failures as `DatabaseUnavailableError`.
@@ -34,6 +40,7 @@ export function createPreparingPool(config: pg.PoolConfig): PostgresPool {
 
     function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
       const name = getStatementName(text, values.length);
+      corkUntilNextTick(client);
       return client.query({ name, text, values }).catch((error: Error) => {
         if (!isTransientError(error)) throw error;
         hasFailed = true;

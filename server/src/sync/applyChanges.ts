@@ -19,15 +19,19 @@ async function applyToFamily(
   const nowMs = context.clock.now().getTime();
   const receiptScope: ReceiptScope = { actorId: session.actor.id, kind: 'CHANGE' };
   const changeIds = changes.map(({ changeId }) => changeId);
-  const receipts = await loadReceipts<ChangeVerdict>(family, receiptScope, changeIds);
+  const [receipts, directBank] = await Promise.all([
+    loadReceipts<ChangeVerdict>(family, receiptScope, changeIds),
+    family.loadBank(getDirectScope(changes)),
+  ]);
   const newChanges = changes.filter(({ changeId }) => !receipts.has(changeId));
 
-  const directBank = await family.loadBank(getDirectScope(changes));
   const bank = await family.loadBank(getDependentScope(directBank, newChanges, nowMs), directBank);
   const decision = decideBatch(bank, newChanges, { ...session, familyId: family.familyId }, nowMs);
 
-  await family.writeRows(decision.rows);
-  await saveReceipts(family, receiptScope, decision.verdicts);
+  await Promise.all([
+    family.writeRows(decision.rows),
+    saveReceipts(family, receiptScope, decision.verdicts),
+  ]);
   return { ...decision, verdicts: new Map([...receipts, ...decision.verdicts]) };
 }
 
