@@ -5,7 +5,7 @@ export const SERVER_LIMITS = {
   /** For each session, or each client address without one, on each process. */
   requestsPerMinute: 6_000,
   requestTimeoutMs: 300_000,
-  rowsPerPage: 5_000,
+  rowsPerPage: 2_500,
   socketsPerSession: 50,
   socketsPerProcess: 20_000,
   socketMessageBytes: 4_096,

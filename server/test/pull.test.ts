@@ -58,6 +58,19 @@ test('a page can end inside the rows of one write', async () => {
   expect(new Set(pages.flatMap(listRows).map(({ id }) => id)).size).toBe(30);
 });
 
+test('only the first page lists the cursors of the later pages', async () => {
+  await pushChanges(family, ...buildLodgements(25, ava));
+  const [first, second, third] = await pullAllPages(family);
+  expect(first.pageCursors).toEqual([first.cursor, second.cursor]);
+  expect([second.pageCursors, third.pageCursors]).toEqual([[], []]);
+});
+
+test('a note with quotes, backslashes and line ends arrives unchanged', async () => {
+  const note = '"},\\ \n\t🚲';
+  await pushChanges(family, buildLodgement(ava.savingsAccountId, 100, { note }));
+  expect(await family.pullRows('transactions')).toMatchObject([{ note }]);
+});
+
 test("a child's device pages past a sibling's rows", async () => {
   await pushChanges(
     family,

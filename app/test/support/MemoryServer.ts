@@ -130,11 +130,13 @@ export class MemoryServer {
     const commits = actor.role === 'CHILD' || actor === this.owner ? this.commits : [];
     const start = Date.parse(since);
     const end = Math.min(commits.length, start + this.commitsPerPage);
+    const pageStarts = [...commits.keys()].filter((index) => index % this.commitsPerPage === 0);
     return {
       ...Object.fromEntries(TABLE_NAMES.map((table) => [table, []])),
       ...filterVisibleRows(mergeRows(commits.slice(start, end)), actor, this.bank),
       cursor: toCursor(end),
       more: end < commits.length,
+      pageCursors: start === 0 ? pageStarts.slice(1).map(toCursor) : [],
       reset: false,
       serverTime: new Date(this.clock.now()).toISOString(),
       actor,

@@ -58,6 +58,28 @@ describe('pulling', () => {
     expect(getBalance(client)).toBe(700);
   });
 
+  test('includes a change made after the last of the parallel pages was read', async () => {
+    const { server, createEntry, getBalance } = await setUpFamily();
+    server.applyEdit(createEntry(700));
+    server.commitsPerPage = 1;
+    const device = createTestDevice(server);
+    device.handleRequest = async (request) => {
+      const response = await server.handleRequest(request);
+      const isLastPage = request.query.since && !JSON.parse(response.body).more;
+      if (isLastPage && getBalance(server) === 700) server.applyEdit(createEntry(50));
+      return response;
+    };
+    const client = await launchClient(device);
+    const shownBalances = new Set();
+    client.store.subscribe(() => {
+      if (client.store.getState().bank.rowCount > 0) shownBalances.add(getBalance(client));
+    });
+
+    await signIn(client);
+
+    expect([...shownBalances]).toEqual([750]);
+  });
+
   test('a reset replaces the copy, on disk too', async () => {
     const { server, device, client, createEntry, getBalance } = await setUpFamily();
     const backup = await server.handleRequest({ ...server.requests.at(-1), query: {} });

@@ -22,6 +22,9 @@ export const pullQuerySchema = z.object({
 export const pullResponseSchema = tableRowsSchema.extend({
   cursor: timestampSchema,
   more: z.boolean(),
+  pageCursors: z
+    .array(timestampSchema)
+    .describe('On the first page of a pull from nothing: the `since` of every later page'),
   reset: z.boolean().describe('This database never issued `since`: the page starts from nothing'),
   serverTime: timestampSchema,
   actor: actorSchema,

@@ -16,15 +16,18 @@ export async function* readRowPages<Table extends TableName>(
   { db, familyId }: FamilySnapshot,
   { table, where, orderBy, pageRowCount }: PagedSelection<Table>,
 ): AsyncGenerator<RowOf<Table>[]> {
-  const { name, selectList } = TABLE_SQL[table];
+  const { name, rowJson } = TABLE_SQL[table];
   const { values, bind } = createParameters();
   const cursor = `${name}_pages`;
   const query = `
-    select ${selectList} from ${name}
+    select ${rowJson} as "json" from ${name}
     where family_id = ${bind(familyId)} and (${where(bind)}) order by ${orderBy}`;
   await executeSql(db, `declare ${cursor} no scroll cursor for ${query}`, values);
 
-  const fetchPage = () => executeSql<RowOf<Table>>(db, `fetch ${pageRowCount} from ${cursor}`, []);
-  for (let rows = await fetchPage(); rows.length > 0; rows = await fetchPage()) yield rows;
+  const fetchPage = () =>
+    executeSql<{ json: string }>(db, `fetch ${pageRowCount} from ${cursor}`, []);
+  for (let rows = await fetchPage(); rows.length > 0; rows = await fetchPage()) {
+    yield rows.map(({ json }) => JSON.parse(json));
+  }
   await executeSql(db, `close ${cursor}`, []);
 }

@@ -26,13 +26,13 @@ export async function selectRowsAsJson(
   const { values, bind } = createParameters();
   const family = bind(familyId);
   const queries = selections.map(({ table, where, isIndexed }) => {
-    const { name, selectList } = TABLE_SQL[table];
+    const { name, rowJson } = TABLE_SQL[table];
     // No index serves IS NOT DISTINCT FROM, which leaves the planner only the condition's index.
     const operator = isIndexed ? 'is not distinct from' : '=';
     const condition = `family_id ${operator} ${family} and (${where(bind)})`;
     return `
-      select '${table}' as "table", coalesce(json_agg(selected)::text, '[]') as "json"
-      from (select ${selectList} from ${name} where ${condition}) as selected`;
+      select '${table}' as "table", concat('[', string_agg(${rowJson}, ','), ']') as "json"
+      from ${name} where ${condition}`;
   });
   return executeSql<TableJson>(db, queries.join(' union all '), values);
 }

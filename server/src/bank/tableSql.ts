@@ -1,12 +1,13 @@
 import { ROW_SCHEMAS } from '@bank/domain/bank/rowSchemas';
 import { TABLE_NAMES, type TableName } from '@bank/domain/bank/tables';
+import { z } from 'zod';
 
 /** SQL fragments for one synced table, derived from its row schema. */
 interface TableSql {
   name: string;
   columns: { field: string; column: string }[];
-  /** A select list whose JSON form is the row as the domain defines it. */
-  selectList: string;
+  /** An expression for the JSON text of the row as the domain defines it. */
+  rowJson: string;
   /** The assignments of an upsert. */
   updateList: string;
 }
@@ -15,12 +16,24 @@ function toSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
-/** Fields whose name ends in "At" are timestamps, in the format of `Date.toISOString`. */
-function getSelectExpression({ field, column }: TableSql['columns'][number]): string {
-  const value = field.endsWith('At')
-    ? `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : column;
-  return `${value} as "${field}"`;
+/** Returns the arguments of SQL's `concat` that write `column` as a JSON value. */
+function getJsonArguments(column: string, schema: z.ZodType): string {
+  if (schema instanceof z.ZodISODateTime) {
+    // The format of `Date.toISOString`.
+    return `'"', to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), '"'`;
+  }
+  if (schema instanceof z.ZodGUID) return `'"', ${column}, '"'`;
+  if (schema instanceof z.ZodNumber) return column;
+  return `coalesce(to_json(${column}), 'null')`;
+}
+
+/** Faster than `row_to_json`, which looks up the type of each column again for every row. */
+function createRowJson(table: TableName): string {
+  const properties = Object.entries(ROW_SCHEMAS[table].shape).map(([field, schema], index) => {
+    const prefix = index === 0 ? '{' : ',';
+    return `'${prefix}"${field}":', ${getJsonArguments(toSnakeCase(field), schema)}`;
+  });
+  return `concat(${properties.join(', ')}, '}')`;
 }
 
 function createTableSql(table: TableName): TableSql {
@@ -32,7 +45,7 @@ function createTableSql(table: TableName): TableSql {
   return {
     name: toSnakeCase(table),
     columns,
-    selectList: columns.map(getSelectExpression).join(', '),
+    rowJson: createRowJson(table),
     updateList: updatedColumns.map((column) => `${column} = excluded.${column}`).join(', '),
   };
 }

@@ -9,22 +9,28 @@ import {
   selectRowsAsJson,
   type TableJson,
 } from '../bank/selectRows';
-import { TABLE_SQL } from '../bank/tableSql';
 import { type FamilySnapshot, withFamilySnapshot } from '../bank/withFamilySnapshot';
 import { executeSql } from '../database/executeSql';
 import { UnauthorizedError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
 import type { Session } from '../sessions/findSession';
 import { formatCursor, parseCursor } from './cursor';
+import { listPageEnds } from './listPageEnds';
 
 interface Page {
   tables: TableJson[];
   endStamp: number;
+  /** Where each later page starts. Empty unless this page starts from nothing. */
+  pageStamps: number[];
   more: boolean;
   reset: boolean;
 }
 
-const EMPTY_TABLES = TABLE_NAMES.map((table) => ({ table, json: '[]' }));
+const EMPTY_PAGE = {
+  tables: TABLE_NAMES.map((table) => ({ table, json: '[]' })),
+  pageStamps: [],
+  more: false,
+};
 
 const UP_TO_DATE_SQL = 'select from family_clocks where family_id = $1 and last_stamp = $2';
 
@@ -35,12 +41,6 @@ const POSITION_SQL = `
     where family_id = $1 and last_stamp >= $2 order by last_stamp limit 1
   ) as was_issued
   from family_clocks where family_id = $1`;
-
-const STAMP_QUERIES = TABLE_NAMES.map(
-  (table) =>
-    `(select stamp from ${TABLE_SQL[table].name} where family_id = $1 and stamp > $2 order by stamp limit $3)`,
-);
-const PAGE_END_SQL = `${STAMP_QUERIES.join(' union all ')} order by stamp offset $3 - 1 limit 1`;
 
 async function readVisibleRows(
   family: FamilySnapshot,
@@ -68,18 +68,15 @@ async function readPage(
   const reset = sinceStamp !== 0 && !position.wasIssued;
   const startStamp = reset ? 0 : sinceStamp;
 
-  const [pageEnd] = await executeSql<{ stamp: number }>(db, PAGE_END_SQL, [
-    familyId,
-    startStamp,
-    pageSize,
-  ]);
-  const endStamp = pageEnd?.stamp ?? position.lastStamp;
+  const pageEnds = await listPageEnds(family, startStamp, pageSize);
+  const endStamp = pageEnds[0] ?? position.lastStamp;
+  const pageStamps = startStamp === 0 ? pageEnds.filter((stamp) => stamp < position.lastStamp) : [];
   const selections: RowSelection[] = TABLE_NAMES.map((table) => ({
     table,
     where: (bind) => `stamp > ${bind(startStamp)} and stamp <= ${bind(endStamp)}`,
   }));
   const tables = await readVisibleRows(family, actor, selections);
-  return { tables, endStamp, more: endStamp < position.lastStamp, reset };
+  return { tables, endStamp, pageStamps, more: endStamp < position.lastStamp, reset };
 }
 
 async function findPage(
@@ -87,11 +84,10 @@ async function findPage(
   { familyId, actor }: Session,
   sinceStamp: number,
 ): Promise<Page> {
-  if (familyId === null)
-    return { tables: EMPTY_TABLES, endStamp: 0, more: false, reset: sinceStamp !== 0 };
+  if (familyId === null) return { ...EMPTY_PAGE, endStamp: 0, reset: sinceStamp !== 0 };
 
   const [upToDate] = await executeSql(context.db, UP_TO_DATE_SQL, [familyId, sinceStamp]);
-  if (upToDate) return { tables: EMPTY_TABLES, endStamp: sinceStamp, more: false, reset: false };
+  if (upToDate) return { ...EMPTY_PAGE, endStamp: sinceStamp, reset: false };
 
   return withFamilySnapshot(context, familyId, (family) =>
     readPage(family, actor, sinceStamp, context.limits.rowsPerPage),
@@ -111,6 +107,7 @@ export async function pullRows(
   const header: Omit<PullResponse, TableName> = {
     cursor: formatCursor(page.endStamp),
     more: page.more,
+    pageCursors: page.pageStamps.map(formatCursor),
     reset: page.reset,
     serverTime: context.clock.now().toISOString(),
     actor: session.actor,
