@@ -1,3 +1,5 @@
+export const MEGABYTE = 1024 * 1024;
+
 /** Every bound that the domain enforces. Amounts are in mills (thousandths of the major unit). */
 export const LIMITS = {
   bankNameLength: 40,

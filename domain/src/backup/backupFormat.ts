@@ -1,13 +1,11 @@
 import * as z from 'zod';
 import { TABLE_NAMES } from '../bank/tables';
-import { LIMITS } from '../limits';
+import { LIMITS, MEGABYTE } from '../limits';
 
 // A backup is JSON Lines: a header, pages of rows in the order of TABLE_NAMES, and a footer.
 
 const BACKUP_FORMAT = 'children-savings-backup';
 export const BACKUP_VERSION = 1;
-
-const MEGABYTE = 1024 * 1024;
 
 export const BACKUP_LIMITS = {
   fileBytes: 100 * MEGABYTE,

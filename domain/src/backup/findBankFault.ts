@@ -1,8 +1,13 @@
 import type { Bank } from '../bank/bank';
-import { listChildren, listOpenGoals, listSchedules, listWaitingRequests } from '../bank/queries';
+import {
+  listChildren,
+  listChildWaitingRequests,
+  listOpenGoals,
+  listSchedules,
+} from '../bank/queries';
 import type { Child } from '../family/child';
 import { isChildNameTaken } from '../family/childName';
-import { isJobFinished } from '../jobs/job';
+import { countOpenJobs } from '../jobs/jobStatus';
 import { LIMITS } from '../limits';
 
 function findChildFault(bank: Bank, { id, name }: Child): string | null {
@@ -11,7 +16,7 @@ function findChildFault(bank: Bank, { id, name }: Child): string | null {
     return 'a child does not have one Everyday and one Savings account';
   }
   if (isChildNameTaken(bank, name, id)) return 'two children have the same name';
-  const waitingRequests = listWaitingRequests(bank).filter(({ childId }) => childId === id);
+  const waitingRequests = listChildWaitingRequests(bank, id);
   const isOverLimit =
     listSchedules(bank, id).length > LIMITS.schedulesPerChild ||
     listOpenGoals(bank, id).length > LIMITS.openGoalsPerChild ||
@@ -23,8 +28,7 @@ function findChildFault(bank: Bank, { id, name }: Child): string | null {
 export function findBankFault(bank: Bank): string | null {
   const children = listChildren(bank);
   if (children.length > LIMITS.childCount) return 'it has too many children';
-  const openJobs = bank.jobs.listLive().filter((job) => !isJobFinished(job));
-  if (openJobs.length > LIMITS.openJobCount) return 'it has too many jobs';
+  if (countOpenJobs(bank) > LIMITS.openJobCount) return 'it has too many jobs';
   return children.map((child) => findChildFault(bank, child)).find(Boolean) ?? null;
 }
 

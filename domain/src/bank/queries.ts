@@ -80,3 +80,7 @@ export function listWaitingRequests(bank: Bank): ChildRequest[] {
     .filter((request) => request.status === 'WAITING')
     .sort(compareByCreation);
 }
+
+export function listChildWaitingRequests(bank: Bank, childId: string): ChildRequest[] {
+  return listWaitingRequests(bank).filter((request) => request.childId === childId);
+}

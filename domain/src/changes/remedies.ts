@@ -1,7 +1,7 @@
 import type { Bank } from '../bank/bank';
 import { getChildLedger, listChildren } from '../bank/queries';
 import type { Day } from '../calendar/day';
-import { transactionSchema } from '../ledger/transaction';
+import { findChangedEntry } from '../ledger/entry';
 import type { Change } from './change';
 import type { Edit } from './createChange';
 
@@ -13,24 +13,6 @@ const DATE_REASONS = ['MONTH_CLOSED', 'FUTURE_DATE', 'NOT_ENOUGH_MONEY'];
 /** The fields, from any table, that date the entries which a change makes. */
 const DATE_FIELDS = ['date', 'decidedOn', 'boughtOn', 'resumedOn', 'startDate'];
 
-const entrySchema = transactionSchema
-  .pick({
-    accountId: true,
-    kind: true,
-    amountMinor: true,
-    scale: true,
-    date: true,
-    note: true,
-    counterpartId: true,
-  })
-  .partial({ note: true, counterpartId: true });
-
-/** Returns the transaction as `change` would have left it, or undefined for any other change. */
-export function findChangedEntry(bank: Bank, { table, row }: Change) {
-  if (table !== 'transactions') return undefined;
-  return entrySchema.safeParse({ ...bank.transactions.get(row.id), ...row }).data;
-}
-
 function listFieldsToRedate({ row }: Change, today: Day): string[] {
   return DATE_FIELDS.filter((field) => typeof row[field] === 'string' && row[field] !== today);
 }
@@ -38,7 +20,7 @@ function listFieldsToRedate({ row }: Change, today: Day): string[] {
 /** Lists the remedies that fit a change refused for `reason`, the most likely one first. */
 export function listRemedies(bank: Bank, change: Change, reason: string, today: Day): Remedy[] {
   const entry = findChangedEntry(bank, change);
-  const isNewEntry = entry !== undefined && !bank.transactions.get(change.row.id);
+  const isNewEntry = entry !== null && !bank.transactions.get(change.row.id);
   if (isNewEntry && !bank.ledgers.has(entry.accountId)) {
     return listChildren(bank).length > 0 ? ['MOVE_TO_CHILD'] : [];
   }
@@ -46,7 +28,7 @@ export function listRemedies(bank: Bank, change: Change, reason: string, today: 
 
   const canBeRedated =
     DATE_REASONS.includes(reason) && listFieldsToRedate(change, today).length > 0;
-  if (entry === undefined) return canBeRedated ? ['DATE_TODAY', 'RETRY'] : ['RETRY'];
+  if (entry === null) return canBeRedated ? ['DATE_TODAY', 'RETRY'] : ['RETRY'];
   if (!isNewEntry && reason === 'MONTH_CLOSED') return ['CORRECT'];
   if (change.row.deleted) return ['RETRY'];
 

@@ -1,6 +1,11 @@
 import type { DecimalMark } from '../money/formatMoney';
 import { type Scale, toMills } from '../money/mills';
-import { type AmountSyntax, type ParsedAmount, parseSignedAmount } from '../money/parseAmount';
+import {
+  type AmountSyntax,
+  GROUPED_OR_DECIMAL,
+  type ParsedAmount,
+  parseSignedAmount,
+} from '../money/parseAmount';
 import { splitAmountText } from '../money/splitAmountText';
 import type { ImportProblem } from '../protocol/imports';
 import { AMOUNT_ROLES, indexDistinctCells, type Table } from './columnRoles';
@@ -9,7 +14,7 @@ import type { Cell } from './sheet';
 const SCIENTIFIC_NOTATION = /^[+-]?\d([.,]\d+)?e[+-]\d{1,2}$/i;
 /** Accounting formats show zero as a dash, with or without a currency sign. */
 const BLANK_AMOUNT = /^[$£€¥\s]*([-\u2010-\u2015\u2212][$£€¥\s]*)?$/;
-const GROUPED_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
 /** Digits beyond this many decimals are binary floating-point error, as in 0.30000000000000004. */
 const SIGNIFICANT_DECIMALS = 8;
 

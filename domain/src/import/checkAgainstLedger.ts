@@ -7,16 +7,15 @@ import { getSignedMills } from '../ledger/transaction';
 import { LIMITS } from '../limits';
 import { formatDecimal } from '../money/formatMoney';
 import type { Day } from '../calendar/day';
-import type { Mills } from '../money/mills';
+import { type Mills, sumMills } from '../money/mills';
 import type { ImportProblem } from '../protocol/imports';
 import { type AccountEntry, getEarliestDay } from './entry';
 import type { IdentifiedEntry } from './findDuplicates';
 
 /** It reads only transactions dated `day` or later. */
 export function getBalanceBefore({ account, transactions }: Ledger, day: Day): Mills {
-  return transactions
-    .filter((row) => row.date >= day)
-    .reduce((balance, row) => balance - getSignedMills(row), getBalanceMills(account));
+  const laterRows = transactions.filter((row) => row.date >= day);
+  return getBalanceMills(account) - sumMills(laterRows.map(getSignedMills));
 }
 
 export function listClosedMonthProblems(

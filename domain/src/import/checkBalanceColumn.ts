@@ -1,9 +1,10 @@
 import { compareStrings } from '../bank/order';
+import { groupBy } from '../groupBy';
 import { formatDecimal } from '../money/formatMoney';
-import { type Mills, type Scale, toMills } from '../money/mills';
+import { type Mills, type Scale, sumMills, toMills } from '../money/mills';
 import { checkAmountRange } from '../money/parseAmount';
 import type { ImportFix, ImportProblem } from '../protocol/imports';
-import { type AccountEntry, groupBy, orientOldestFirst, reverseRows } from './entry';
+import { type AccountEntry, orientOldestFirst, reverseRows } from './entry';
 
 interface BalanceContext {
   /** The account's balance in the bank before the file's first day. */
@@ -45,7 +46,7 @@ function matchesByDay(entries: readonly AccountEntry[], openingMills: Mills): bo
   days.sort(([left], [right]) => compareStrings(left, right));
   let closingMills = openingMills;
   for (const [, dayEntries] of days) {
-    closingMills = dayEntries.reduce((sum, { mills }) => sum + mills, closingMills);
+    closingMills += sumMills(dayEntries.map(({ mills }) => mills));
     const stated = dayEntries.flatMap(({ balanceMills }) => balanceMills ?? []);
     if (stated.length > 0 && !stated.includes(closingMills)) return false;
   }
@@ -73,15 +74,15 @@ export function checkBalanceColumn(
     if (matchesByDay(entries, openingMills)) return oriented;
   }
 
-  const format = (mills: Mills) => formatDecimal(mills, scale, '.');
+  const formatAmount = (mills: Mills) => formatDecimal(mills, scale, '.');
   const impliedMills = mismatch.statedMills - mismatch.expectedMills;
   const missingMills = impliedMills - priorMills;
   if (findMismatch(oriented, impliedMills, driftMills) || !checkAmountRange(missingMills).ok) {
-    const message = `The balance says ${format(mismatch.statedMills)}, but the entries add up to ${format(mismatch.expectedMills)}`;
+    const message = `The balance says ${formatAmount(mismatch.statedMills)}, but the entries add up to ${formatAmount(mismatch.expectedMills)}`;
     return { line: mismatch.line, message };
   }
   if (!fixes.includes('ADD_OPENING_BALANCE')) {
-    const message = `The balance includes ${format(missingMills)} that no entry accounts for`;
+    const message = `The balance includes ${formatAmount(missingMills)} that no entry accounts for`;
     return { line: mismatch.line, message, fix: 'ADD_OPENING_BALANCE' };
   }
   const opening = { mills: missingMills, note: 'Opening balance', isTransfer: false };

@@ -1,8 +1,8 @@
 import type { Bank } from '../bank/bank';
 import { getFamilyScale, getLedger } from '../bank/queries';
+import { groupBy } from '../groupBy';
 import type { Transaction } from '../ledger/transaction';
 import { toAmount } from '../money/mills';
-import { groupBy } from './entry';
 import type { IdentifiedEntry } from './findDuplicates';
 import type { ImportContext } from './routeEntries';
 

@@ -5,6 +5,7 @@ import type { Rows } from '../bank/tables';
 import { truncateText } from '../bank/text';
 import { checkDraft, createDraft, type Draft, stageRows } from '../changes/draft';
 import { isRefusal } from '../changes/refusal';
+import { groupBy } from '../groupBy';
 import type { Account } from '../ledger/account';
 import { LIMITS } from '../limits';
 import type { ImportOptions, ImportOutcome, ImportProblem } from '../protocol/imports';
@@ -12,7 +13,6 @@ import { settleSchedules } from '../schedules/settleSchedules';
 import { findBalanceProblem } from './checkAgainstLedger';
 import { createImportedTransactions } from './createImportedTransactions';
 import { describeOutcome } from './describeOutcome';
-import { groupBy } from './entry';
 import { type AccountPlan, planAccountImport } from './planAccountImport';
 import type { ReadEntries } from './readEntries';
 import { type ImportContext, routeEntries } from './routeEntries';
@@ -81,11 +81,11 @@ export function decideImport(
   const planProblems = plans.flatMap((plan) => plan.problems);
   if (planProblems.length > 0) return { ok: false, problems: planProblems };
 
-  const describe = (after: Bank) =>
+  const describeImport = (after: Bank) =>
     describeOutcome(plans, file.skippedRows, { before: bank, after });
   const changing = plans.filter((plan) => plan.newEntries.length > 0);
   if (changing.length === 0) {
-    return { ...createDraft(bank), importId: null, outcome: describe(prepared.bank) };
+    return { ...createDraft(bank), importId: null, outcome: describeImport(prepared.bank) };
   }
 
   const identity = { importId, fileName: options.fileName ?? '' };
@@ -97,5 +97,5 @@ export function decideImport(
   const checked = checkDraft(bank, draft);
   if (isRefusal(checked))
     return { ok: false, problems: [{ line: null, message: checked.message }] };
-  return { ...draft, importId, outcome: describe(draft.bank) };
+  return { ...draft, importId, outcome: describeImport(draft.bank) };
 }

@@ -1,4 +1,5 @@
 import type { Day } from '../calendar/day';
+import { groupBy } from '../groupBy';
 import type { TransactionKind } from '../ledger/transaction';
 import type { Mills } from '../money/mills';
 
@@ -19,17 +20,6 @@ export interface FileEntry {
 
 export interface AccountEntry extends FileEntry {
   accountId: string;
-}
-
-export function groupBy<Item>(items: readonly Item[], getKey: (item: Item) => string) {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }
 
 /** Reverses the order of the rows, and keeps the order of the entries within each row. */

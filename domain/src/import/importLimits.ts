@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from '../limits';
 
 export const IMPORT_LIMITS = {
   fileBytes: 20 * MEGABYTE,

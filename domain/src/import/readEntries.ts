@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/day';
-import type { Mills } from '../money/mills';
+import { type Mills, sumMills } from '../money/mills';
 import type { ImportProblem } from '../protocol/imports';
 import { AMOUNT_ROLES, getCell } from './columnRoles';
 import type { FileEntry } from './entry';
@@ -40,7 +40,7 @@ function hasLabel({ cells }: SheetRow, pattern: RegExp): boolean {
 }
 
 function statesSum({ amounts }: RowFigures, sums: RunningSums): boolean {
-  return amounts.reduce((sum, { mills }) => sum + mills, 0) === sums.allMills;
+  return sumMills(amounts.map(({ mills }) => mills)) === sums.allMills;
 }
 
 /** A row without a date is a heading, a line of units or a total, or else a mistake. */

@@ -6,9 +6,10 @@ import { isRefusal, type Refusal } from '../changes/refusal';
 import type { ChangeContext } from '../changes/tableRule';
 import { CHILD_COLOURS } from '../family/childColours';
 import { findChildByName } from '../family/childName';
+import { groupBy } from '../groupBy';
 import type { Account, AccountType } from '../ledger/account';
 import type { ImportProblem } from '../protocol/imports';
-import { type AccountEntry, type FileEntry, groupBy } from './entry';
+import type { AccountEntry, FileEntry } from './entry';
 import { getExcerpt, indexLabels, normaliseLabel } from './sheet';
 
 const TYPES_BY_LABEL = indexLabels<AccountType>({

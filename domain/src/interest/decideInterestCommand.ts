@@ -1,7 +1,7 @@
 import type { Bank } from '../bank/bank';
 import { getFamilyToday, getLedger } from '../bank/queries';
 import { mergeRows } from '../bank/tables';
-import { getLastCompletedMonth, getMonth, type Month } from '../calendar/month';
+import { getLastCompletedMonth, getMonth } from '../calendar/month';
 import { stageChange } from '../changes/decideChange';
 import {
   checkDraft,
@@ -12,10 +12,9 @@ import {
 } from '../changes/draft';
 import { isRefusal, type Refusal, refuse } from '../changes/refusal';
 import type { ChangeContext } from '../changes/tableRule';
-import { isMonthClosed, type Ledger } from '../ledger/ledger';
-import { getFirstMonth } from '../ledger/summaries';
-import type { AccountsCommand, InterestCommand } from './interestCommand';
-import { replayLedger, type ReplayPlan, type RunChange } from './replayLedger';
+import { isMonthClosed } from '../ledger/ledger';
+import type { InterestCommand } from './interestCommand';
+import { planReplay, replayLedger, type ReplayPlan, type RunChange } from './replayLedger';
 
 export interface InterestContext extends ChangeContext {
   createId: () => string;
@@ -24,24 +23,6 @@ export interface InterestContext extends ChangeContext {
 export interface InterestDecision extends Draft {
   /** By account, oldest month first. */
   runChanges: RunChange[];
-}
-
-export function planReplay(
-  ledger: Ledger,
-  type: AccountsCommand['type'],
-  month: Month,
-): ReplayPlan {
-  switch (type) {
-    case 'RUN':
-      return { ledger, fromMonth: month, calculateThrough: month, redoRuns: false };
-    case 'RECALCULATE':
-      return { ledger, fromMonth: month, calculateThrough: null, redoRuns: true };
-    case 'CATCH_UP': {
-      const firstMonth = getFirstMonth(ledger);
-      const calculateThrough = firstMonth === null ? null : month;
-      return { ledger, fromMonth: firstMonth ?? month, calculateThrough, redoRuns: true };
-    }
-  }
 }
 
 function replayPlans(

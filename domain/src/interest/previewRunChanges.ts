@@ -1,9 +1,8 @@
 import type { Bank } from '../bank/bank';
 import { getLedger } from '../bank/queries';
 import { settleSchedules } from '../schedules/settleSchedules';
-import { planReplay } from './decideInterestCommand';
 import type { AccountsCommand } from './interestCommand';
-import { listRunChanges, type RunChange } from './replayLedger';
+import { listRunChanges, planReplay, type RunChange } from './replayLedger';
 
 /**
  * Returns the runs that the server would post for `command`, after the pocket money that is due.

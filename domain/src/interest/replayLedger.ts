@@ -2,7 +2,8 @@ import type { Bank } from '../bank/bank';
 import { mergeRows, type Rows } from '../bank/tables';
 import type { Month } from '../calendar/month';
 import { isMonthImported, type Ledger } from '../ledger/ledger';
-import { type MonthlySummary, summariseMonths } from '../ledger/summaries';
+import { getFirstMonth, type MonthlySummary, summariseMonths } from '../ledger/summaries';
+import type { AccountsCommand } from './interestCommand';
 import { getRunTotalMills, type InterestRun } from './interestRun';
 import { type MonthActivity, replayMonths } from './replayMonths';
 import { createRun, createRunTransactions, deleteRuns, type PostingContext } from './runRows';
@@ -21,6 +22,24 @@ export interface ReplayPlan {
 export interface RunChange {
   before: InterestRun | null;
   after: InterestRun;
+}
+
+export function planReplay(
+  ledger: Ledger,
+  type: AccountsCommand['type'],
+  month: Month,
+): ReplayPlan {
+  switch (type) {
+    case 'RUN':
+      return { ledger, fromMonth: month, calculateThrough: month, redoRuns: false };
+    case 'RECALCULATE':
+      return { ledger, fromMonth: month, calculateThrough: null, redoRuns: true };
+    case 'CATCH_UP': {
+      const firstMonth = getFirstMonth(ledger);
+      const calculateThrough = firstMonth === null ? null : month;
+      return { ledger, fromMonth: firstMonth ?? month, calculateThrough, redoRuns: true };
+    }
+  }
 }
 
 const INPUT_FIELDS = ['openingMinor', 'closingBeforeMinor', 'bonusApplied', 'scale'] as const;

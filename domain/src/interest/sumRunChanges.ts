@@ -1,6 +1,7 @@
 import { compareStrings } from '../bank/order';
 import type { Month } from '../calendar/month';
-import { type Mills, toMills } from '../money/mills';
+import { groupBy } from '../groupBy';
+import { type Mills, sumMills, toMills } from '../money/mills';
 import { getRunTotalMills } from './interestRun';
 import type { RunChange } from './replayLedger';
 
@@ -21,10 +22,6 @@ interface RunTotals {
 
 export interface MonthRunTotals extends RunTotals {
   month: Month;
-}
-
-function sumMills(amounts: Mills[]): Mills {
-  return amounts.reduce((sum, mills) => sum + mills, 0);
 }
 
 export function sumRunChanges(runChanges: readonly RunChange[]): RunTotals {
@@ -48,12 +45,7 @@ export function sumRunChanges(runChanges: readonly RunChange[]): RunTotals {
 
 /** Sums `runChanges` over all accounts for each month, oldest first. */
 export function sumRunChangesByMonth(runChanges: readonly RunChange[]): MonthRunTotals[] {
-  const changesByMonth = new Map<Month, RunChange[]>();
-  for (const change of runChanges) {
-    const changes = changesByMonth.get(change.after.month) ?? [];
-    changes.push(change);
-    changesByMonth.set(change.after.month, changes);
-  }
+  const changesByMonth = groupBy(runChanges, ({ after }) => after.month);
   return [...changesByMonth]
     .map(([month, changes]) => ({ month, ...sumRunChanges(changes) }))
     .sort((left, right) => compareStrings(left.month, right.month));

@@ -9,7 +9,8 @@ import {
 import { isRefusal, refuseAtLimit } from '../changes/refusal';
 import type { TableRule } from '../changes/tableRule';
 import { LIMITS } from '../limits';
-import { isJobFinished, type Job, jobSchema } from './job';
+import { type Job, jobSchema } from './job';
+import { countOpenJobs } from './jobStatus';
 
 const patchSchema = jobSchema
   .pick({ childId: true, title: true, amountMinor: true, scale: true, repeat: true })
@@ -26,7 +27,7 @@ export const jobRule: TableRule<Job, z.infer<typeof patchSchema>> = {
       childId === null ? null : checkReference(bank.children.get(childId), 'childId');
     const amount = childRefusal ?? resolveAmount(bank, patch);
     if (isRefusal(amount)) return amount;
-    if (bank.jobs.listLive().filter((job) => !isJobFinished(job)).length >= LIMITS.openJobCount) {
+    if (countOpenJobs(bank) >= LIMITS.openJobCount) {
       return refuseAtLimit(`A family can have up to ${LIMITS.openJobCount} jobs`);
     }
     return {

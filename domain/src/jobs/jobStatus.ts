@@ -14,6 +14,10 @@ export function listCurrentJobs(bank: Bank, week: Day): Job[] {
     .sort(compareByCreation);
 }
 
+export function countOpenJobs(bank: Bank): number {
+  return bank.jobs.listLive().filter((job) => !isJobFinished(job)).length;
+}
+
 export function findJobRequest(
   bank: Bank,
   job: Job,

@@ -2,10 +2,12 @@ import * as z from 'zod';
 import { idSchema, monthSchema, rowFields, scaleSchema } from '../bank/fields';
 import { type Mills, toMills } from '../money/mills';
 
+export const ACCOUNT_TYPES = ['EVERYDAY', 'SAVINGS'] as const;
+
 export const accountSchema = z.object({
   ...rowFields,
   childId: idSchema,
-  type: z.enum(['EVERYDAY', 'SAVINGS']),
+  type: z.enum(ACCOUNT_TYPES),
   balanceMinor: z.int().describe('Derived: the sum of the live transactions'),
   scale: scaleSchema,
   interestPaidThrough: monthSchema
@@ -23,4 +25,8 @@ export const ACCOUNT_NAMES: Record<AccountType, string> = {
 
 export function getBalanceMills(account: Account): Mills {
   return toMills(account.balanceMinor, account.scale);
+}
+
+export function getOtherAccountType(type: AccountType): AccountType {
+  return type === 'SAVINGS' ? 'EVERYDAY' : 'SAVINGS';
 }

@@ -1,7 +1,7 @@
 import type { Bank } from '../bank/bank';
 import { getFamilyScale, listChildLedgers } from '../bank/queries';
 import type { Day } from '../calendar/day';
-import { getAmountMills, getExactScale, type Mills, type Scale } from '../money/mills';
+import { getAmountMills, getExactScale, type Mills, type Scale, sumMills } from '../money/mills';
 import { getBalanceMills } from './account';
 import type { Ledger } from './ledger';
 import { getSignedMills, isManualKind, type Transaction } from './transaction';
@@ -28,11 +28,15 @@ export function getChildTotalMills(bank: Bank, childId: string): Mills {
   return getBalanceMills(everyday.account) + getBalanceMills(savings.account);
 }
 
-/** Sums interest and bonus over both accounts. */
+/** Lists the INTEREST and BONUS rows of both accounts. */
+export function listInterestTransactions(bank: Bank, childId: string): Transaction[] {
+  return listChildLedgers(bank, childId).flatMap((ledger) =>
+    ledger.transactions.filter(({ kind }) => !isManualKind(kind)),
+  );
+}
+
 export function getInterestEarnedMills(bank: Bank, childId: string): Mills {
-  return listChildLedgers(bank, childId)
-    .flatMap((ledger) => ledger.transactions.filter(({ kind }) => !isManualKind(kind)))
-    .reduce((sum, transaction) => sum + getAmountMills(transaction), 0);
+  return sumMills(listInterestTransactions(bank, childId).map(getAmountMills));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { ACCOUNT_NAMES, type AccountType } from './account';
+import { ACCOUNT_NAMES, type AccountType, getOtherAccountType } from './account';
 import { KIND_NAMES, type Transaction } from './transaction';
 
 /** Names the kind of a transaction in an account of `accountType`, such as "Moved to Savings". */
@@ -7,6 +7,6 @@ export function describeKind(
   accountType: AccountType,
 ): string {
   if (counterpartId === null) return KIND_NAMES[kind];
-  const otherAccountName = ACCOUNT_NAMES[accountType === 'SAVINGS' ? 'EVERYDAY' : 'SAVINGS'];
+  const otherAccountName = ACCOUNT_NAMES[getOtherAccountType(accountType)];
   return `Moved ${kind === 'WITHDRAWAL' ? 'to' : 'from'} ${otherAccountName}`;
 }

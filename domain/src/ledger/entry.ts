@@ -48,12 +48,16 @@ function copyDeletedEntry(entry: Entry): Entry {
   return { ...entry, id: deriveId('undo', entry.id), counterpartId };
 }
 
-/** Returns the entry that a refused change would have left, or a copy if it was deleted since. */
-export function findRefusedEntry(bank: Bank, { table, row }: Change): Entry | null {
+/** Returns the entry as `change` would leave it, or null for a change to another table. */
+export function findChangedEntry(bank: Bank, { table, row }: Change): Entry | null {
   if (table !== 'transactions') return null;
-  const stored = bank.transactions.get(row.id);
-  const entry = parseEntry({ ...stored, ...row });
-  return entry && stored?.deleted ? copyDeletedEntry(entry) : entry;
+  return parseEntry({ ...bank.transactions.get(row.id), ...row });
+}
+
+/** Like `findChangedEntry`, but returns a copy of an entry that has been deleted. */
+export function findRefusedEntry(bank: Bank, change: Change): Entry | null {
+  const entry = findChangedEntry(bank, change);
+  return entry && bank.transactions.get(entry.id)?.deleted ? copyDeletedEntry(entry) : entry;
 }
 
 function getEditableFields({ kind, mills, date, note }: Entry, scale: Scale) {

@@ -1,6 +1,7 @@
 import { compareByCreation, compareStrings } from '../bank/order';
 import type { RowMap } from '../bank/RowMap';
 import type { Rows } from '../bank/tables';
+import { groupBy } from '../groupBy';
 import type { InterestRun } from '../interest/interestRun';
 import type { Ledger } from './ledger';
 import type { Transaction } from './transaction';
@@ -15,15 +16,7 @@ export function compareTransactions(left: Transaction, right: Transaction): numb
   );
 }
 
-function groupByAccount<Row extends { accountId: string }>(rows: readonly Row[] = []) {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.accountId);
-    if (group) group.push(row);
-    else groups.set(row.accountId, [row]);
-  }
-  return groups;
-}
+const getAccountId = (row: { accountId: string }) => row.accountId;
 
 function putTransactions(ledger: Ledger, rows: Transaction[], stored: RowMap<Transaction>): Ledger {
   const replacedIds = new Set(rows.filter((row) => stored.get(row.id)).map((row) => row.id));
@@ -63,11 +56,11 @@ export function indexLedgers(
     else
       next.set(account.id, { transactions: [], runs: new Map(), ...next.get(account.id), account });
   }
-  for (const [accountId, transactions] of groupByAccount(rows.transactions)) {
+  for (const [accountId, transactions] of groupBy(rows.transactions ?? [], getAccountId)) {
     const ledger = next.get(accountId);
     if (ledger) next.set(accountId, putTransactions(ledger, transactions, storedTransactions));
   }
-  for (const [accountId, runs] of groupByAccount(rows.interestRuns)) {
+  for (const [accountId, runs] of groupBy(rows.interestRuns ?? [], getAccountId)) {
     const ledger = next.get(accountId);
     if (ledger) next.set(accountId, putRuns(ledger, runs));
   }

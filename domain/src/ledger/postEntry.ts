@@ -5,7 +5,7 @@ import { getMonth } from '../calendar/month';
 import { type Refusal, refuse, refuseAtLimit } from '../changes/refusal';
 import type { RuleContext } from '../changes/tableRule';
 import { LIMITS } from '../limits';
-import { getBalanceMills } from './account';
+import { getBalanceMills, getOtherAccountType } from './account';
 import { isMonthClosed, isMonthImported } from './ledger';
 import {
   createTransaction,
@@ -18,7 +18,7 @@ import {
 export function listEntryRows(bank: Bank, transaction: Transaction): Transaction[] {
   if (transaction.counterpartId === null) return [transaction];
   const { childId, type } = getLedger(bank, transaction.accountId).account;
-  const otherLedger = getChildLedger(bank, childId, type === 'SAVINGS' ? 'EVERYDAY' : 'SAVINGS');
+  const otherLedger = getChildLedger(bank, childId, getOtherAccountType(type));
   const counterpart: Transaction = {
     ...transaction,
     id: transaction.counterpartId,

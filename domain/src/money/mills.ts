@@ -42,3 +42,7 @@ export function toAmount(mills: Mills, minimumScale: Scale): Amount {
   const scale = getExactScale(mills, minimumScale);
   return { amountMinor: toMinor(mills, scale), scale };
 }
+
+export function sumMills(amounts: readonly Mills[]): Mills {
+  return amounts.reduce((sum, mills) => sum + mills, 0);
+}

@@ -18,7 +18,8 @@ export type ParsedAmount =
 
 // Groups of three, or the Indian grouping 1,00,000, with one separator throughout.
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])(\d{2,3}\1)*\d{3}$/;
-const GROUPED_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** One separator before three digits, which may group thousands or mark decimals. */
+export const GROUPED_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const DECIMAL_PARTS = /^(.*)([.,])(\d*)$/;
 
 function createFailure(cause: Cause, message: string): ParsedAmount {

@@ -1,4 +1,4 @@
-import { getFamilyToday, listWaitingRequests } from '../bank/queries';
+import { getFamilyToday, listChildWaitingRequests } from '../bank/queries';
 import type { Rows } from '../bank/tables';
 import { checkUnchanged } from '../changes/fieldChecks';
 import { isRefusal, type Refusal, refuse, refuseAtLimit, refuseInvalid } from '../changes/refusal';
@@ -16,7 +16,7 @@ function isForbidden(actor: Actor, childId: string | undefined, patch: RequestPa
 }
 
 function saveAsWaiting(request: ChildRequest, { bank, timestamp }: RuleContext): Rows | Refusal {
-  const waiting = listWaitingRequests(bank).filter(({ childId }) => childId === request.childId);
+  const waiting = listChildWaitingRequests(bank, request.childId);
   if (waiting.length >= LIMITS.waitingRequestsPerChild) {
     return refuseAtLimit('Too many requests are waiting. Ask a grown-up to answer them first');
   }

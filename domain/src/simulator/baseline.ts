@@ -10,13 +10,14 @@ import {
   listMonths,
   type Month,
 } from '../calendar/month';
-import { getRunTotalMills, type InterestRun } from '../interest/interestRun';
-import { replayLedger, type RunChange } from '../interest/replayLedger';
+import { groupBy } from '../groupBy';
+import type { InterestRun } from '../interest/interestRun';
+import { listRunChanges, planReplay, type RunChange } from '../interest/replayLedger';
+import { sumRunChanges } from '../interest/sumRunChanges';
 import { getCurrentTerms, type InterestTerms } from '../interest/terms';
 import { type Account, getBalanceMills } from '../ledger/account';
 import type { Ledger } from '../ledger/ledger';
 import { EMPTY_MONTH_TOTALS, getMonthTotals } from '../ledger/monthTotals';
-import { getFirstMonth } from '../ledger/summaries';
 import { type Mills, toMills } from '../money/mills';
 import { listPaydays, splitPayment } from '../schedules/paydays';
 import { addHypotheticalEntries, type Payment } from './hypotheticalEntries';
@@ -61,33 +62,13 @@ function listUnpaidPocketMoney(bank: Bank, account: Account, through: Day): Paym
 }
 
 function previewCatchUp(bank: Bank, accountId: string, today: Day): RunChange[] {
-  const ledger = getLedger(bank, accountId);
-  const fromMonth = getFirstMonth(ledger);
-  if (fromMonth === null) return [];
-  const calculateThrough = getLastCompletedMonth(today);
-  const posting = { timestamp: today, createId: () => 'hypothetical' };
-  return replayLedger(bank, { ledger, fromMonth, calculateThrough, redoRuns: true }, posting)
-    .runChanges;
-}
-
-function sumRunChanges(runChanges: readonly RunChange[]): Mills {
-  return runChanges.reduce(
-    (sum, { before, after }) =>
-      sum + getRunTotalMills(after) - (before ? getRunTotalMills(before) : 0),
-    0,
-  );
+  const plan = planReplay(getLedger(bank, accountId), 'CATCH_UP', getLastCompletedMonth(today));
+  return listRunChanges(bank, plan, { timestamp: today, createId: () => 'hypothetical' });
 }
 
 /** Groups `items` by month. An item dated before `firstMonth` goes into `firstMonth`. */
 export function groupByMonth<Item extends { date: Day }>(items: Item[], firstMonth: Month) {
-  const itemsByMonth = new Map<Month, Item[]>();
-  for (const item of items) {
-    const month = item.date < firstMonth ? firstMonth : getMonth(item.date);
-    const group = itemsByMonth.get(month) ?? [];
-    group.push(item);
-    itemsByMonth.set(month, group);
-  }
-  return itemsByMonth;
+  return groupBy(items, ({ date }) => (date < firstMonth ? firstMonth : getMonth(date)));
 }
 
 /** Plans `monthCount` months from the account's real balance, terms and paydays. */
@@ -106,7 +87,7 @@ export function getBaseline(bank: Bank, ledger: Ledger, today: Day, monthCount: 
   return {
     today,
     balanceMills: getBalanceMills(account),
-    owedInterestMills: sumRunChanges(runChanges),
+    owedInterestMills: sumRunChanges(runChanges).totalMills,
     owedRuns: runChanges.map(({ after }) => after),
     months: listMonths(firstMonth, lastMonth).map((month) => {
       const totals = getMonthTotals(ledger).get(month) ?? EMPTY_MONTH_TOTALS;

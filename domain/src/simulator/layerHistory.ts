@@ -2,7 +2,7 @@ import type { Bank } from '../bank/bank';
 import { compareStrings } from '../bank/order';
 import { getFamilyScale, listChildLedgers } from '../bank/queries';
 import type { Day } from '../calendar/day';
-import type { AccountType } from '../ledger/account';
+import { ACCOUNT_TYPES, type AccountType, getOtherAccountType } from '../ledger/account';
 import { getSignedMills } from '../ledger/transaction';
 import type { Mills, Scale } from '../money/mills';
 import {
@@ -31,8 +31,6 @@ interface AccountTotals {
 
 type DayTotals = Record<AccountType, AccountTotals>;
 
-const ACCOUNT_TYPES = ['EVERYDAY', 'SAVINGS'] as const;
-
 function createDayTotals(): DayTotals {
   const zeros = { lodgedMills: 0, withdrawnMills: 0, transferredMills: 0, interestMills: 0 };
   return { EVERYDAY: { ...zeros }, SAVINGS: { ...zeros } };
@@ -57,7 +55,7 @@ function sumByDay(bank: Bank, childId: string): [Day, DayTotals][] {
 
 function applyTransfer(accounts: LayersByAccount, toSavingsMills: Mills): LayersByAccount {
   const source = toSavingsMills > 0 ? 'EVERYDAY' : 'SAVINGS';
-  const target = toSavingsMills > 0 ? 'SAVINGS' : 'EVERYDAY';
+  const target = getOtherAccountType(source);
   const remaining = deductFromLayers(accounts[source], Math.abs(toSavingsMills));
   const moved = subtractLayers(accounts[source], remaining);
   return { ...accounts, [source]: remaining, [target]: addLayers(accounts[target], moved) };

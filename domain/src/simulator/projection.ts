@@ -2,13 +2,13 @@ import type { Day } from '../calendar/day';
 import { getLastDay } from '../calendar/month';
 import { getBonusStatus } from '../interest/bonus';
 import { type MonthActivity, type ReplayedMonth, replayMonths } from '../interest/replayMonths';
-import type { Mills } from '../money/mills';
+import { type Mills, sumMills } from '../money/mills';
 import type { Plan, PlannedMonth } from './baseline';
 
 function toActivity({ month, payments, hasLodgement, hasForfeit, terms }: PlannedMonth) {
   return {
     month,
-    netMills: payments.reduce((sum, payment) => sum + payment.mills, 0),
+    netMills: sumMills(payments.map(({ mills }) => mills)),
     bonusStatus: getBonusStatus({ hasLodgement: hasLodgement || payments.length > 0, hasForfeit }),
     terms,
   } satisfies MonthActivity;

@@ -2,7 +2,7 @@ import { type Bank, putRows } from '../bank/bank';
 import { getChildLedger } from '../bank/queries';
 import type { Day } from '../calendar/day';
 import type { Child } from '../family/child';
-import type { Mills } from '../money/mills';
+import { type Mills, sumMills } from '../money/mills';
 import { getBaseline } from './baseline';
 import { projectPlan } from './projection';
 
@@ -20,10 +20,8 @@ function sumSavingsInterest(bank: Bank, child: Child, today: Day, monthCount: nu
   const proposedBank = putRows(bank, { children: [child] });
   const savings = getChildLedger(proposedBank, child.id, 'SAVINGS');
   const baseline = getBaseline(proposedBank, savings, today, monthCount);
-  return projectPlan(baseline).reduce(
-    (sum, { baseMills, bonusMills }) => sum + baseMills + bonusMills,
-    baseline.owedInterestMills,
-  );
+  const monthlyMills = projectPlan(baseline).map((month) => month.baseMills + month.bonusMills);
+  return baseline.owedInterestMills + sumMills(monthlyMills);
 }
 
 /** Returns the cost over one and three years, with no withdrawals. `child` has the proposed rate. */

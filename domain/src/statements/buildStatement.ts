@@ -7,7 +7,7 @@ import type { AccountType } from '../ledger/account';
 import type { Ledger } from '../ledger/ledger';
 import { summariseMonths } from '../ledger/summaries';
 import { getSignedMills, type Transaction } from '../ledger/transaction';
-import type { Mills } from '../money/mills';
+import { type Mills, sumMills } from '../money/mills';
 import { explainRun, type RunExplanation } from '../simulator/explainRun';
 
 /** Both months are included. */
@@ -91,7 +91,7 @@ export function buildStatement(
 ): Statement {
   const ledgers = listChildLedgers(bank, child.id);
   const accounts = ledgers.map((ledger) => buildAccountStatement(ledger, period));
-  const openingMills = accounts.reduce((sum, { totals }) => sum + totals.openingMills, 0);
+  const openingMills = sumMills(accounts.map(({ totals }) => totals.openingMills));
   const transactions = accounts.flatMap(({ entries }) => entries.map((entry) => entry.transaction));
   const periodEnd = getLastDay(period.to);
   return {

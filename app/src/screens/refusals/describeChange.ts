@@ -1,8 +1,8 @@
 import { getTable, type Bank } from '@bank/domain/bank/bank';
 import type { TableName } from '@bank/domain/bank/tables';
 import type { Change } from '@bank/domain/changes/change';
-import { findChangedEntry } from '@bank/domain/changes/remedies';
 import { ACCOUNT_NAMES } from '@bank/domain/ledger/account';
+import { findChangedEntry } from '@bank/domain/ledger/entry';
 import { KIND_NAMES } from '@bank/domain/ledger/transaction';
 import { toMills } from '@bank/domain/money/mills';
 import { scaleSchema } from '@bank/domain/bank/fields';
@@ -42,7 +42,7 @@ const summarySchema = z
 
 function getSubject(bank: Bank, change: Change): string {
   const entry = findChangedEntry(bank, change);
-  if (entry === undefined) return SUBJECTS[change.table];
+  if (entry === null) return SUBJECTS[change.table];
   return entry.counterpartId ? 'Move' : KIND_NAMES[entry.kind];
 }
 

@@ -1,4 +1,4 @@
-import { listWaitingRequests } from '@bank/domain/bank/queries';
+import { listChildWaitingRequests } from '@bank/domain/bank/queries';
 import { addDays } from '@bank/domain/calendar/day';
 import { getAmountMills } from '@bank/domain/money/mills';
 import { listAnsweredRequests } from '@bank/domain/requests/listAnsweredRequests';
@@ -31,7 +31,7 @@ export function ChildRequests({
 }: ChildRequestsProps) {
   const bank = useBank();
   const fromDay = addDays(useToday(), -answerLimits.dayCount);
-  const waiting = listWaitingRequests(bank).filter((request) => request.childId === childId);
+  const waiting = listChildWaitingRequests(bank, childId);
   const answered = listAnsweredRequests(bank, childId, fromDay).slice(0, answerLimits.rowCount);
   const requests = [...waiting.reverse(), ...answered];
   if (requests.length === 0) return null;

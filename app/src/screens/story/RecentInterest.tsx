@@ -1,8 +1,9 @@
-import { getLedger, listChildLedgers } from '@bank/domain/bank/queries';
+import { getLedger } from '@bank/domain/bank/queries';
 import { getMonth } from '@bank/domain/calendar/month';
 import { ACCOUNT_NAMES } from '@bank/domain/ledger/account';
+import { listInterestTransactions } from '@bank/domain/ledger/balances';
 import { compareTransactions } from '@bank/domain/ledger/indexLedgers';
-import { isManualKind, KIND_NAMES, type Transaction } from '@bank/domain/ledger/transaction';
+import { KIND_NAMES, type Transaction } from '@bank/domain/ledger/transaction';
 import { getAmountMills } from '@bank/domain/money/mills';
 import { useState } from 'react';
 import { useBank } from '../../state/bankHooks';
@@ -19,8 +20,7 @@ export function RecentInterest({ childId }: { childId: string }) {
   const bank = useBank();
   const { formatMonth } = useFormat();
   const [selected, setSelected] = useState<Transaction | null>(null);
-  const payments = listChildLedgers(bank, childId)
-    .flatMap(({ transactions }) => transactions.filter(({ kind }) => !isManualKind(kind)))
+  const payments = listInterestTransactions(bank, childId)
     .sort(compareTransactions)
     .slice(-ROW_COUNT)
     .reverse();
