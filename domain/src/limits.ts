@@ -8,6 +8,8 @@ export const LIMITS = {
   titleLength: 40,
   noteLength: 100,
   emojiLength: 16,
+  /** Counts the owner, the other members and the unexpired invitations. */
+  memberCount: 8,
   childCount: 12,
   schedulesPerChild: 10,
   openGoalsPerChild: 50,

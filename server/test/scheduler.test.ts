@@ -1,6 +1,6 @@
+import { HOUR_MS } from '@bank/domain/calendar/durations';
 import { buildLodgement, pullBalance, pullPage, pushChanges } from '../../test/support/changes';
 import { runConcurrently } from '../../test/support/runConcurrently';
-import { HOUR_MS } from '../src/clock';
 import { setUpTestServer } from './support/setUpTestServer';
 
 const server = setUpTestServer();

@@ -1,7 +1,7 @@
+import { DAY_MS, MINUTE_MS } from '@bank/domain/calendar/durations';
 import { decodeJwt } from 'jose';
 import { pullPage } from '../../test/support/changes';
 import { generateEmail } from '../../test/support/startBackend';
-import { DAY_MS, MINUTE_MS } from '../src/clock';
 import { setUpTestServer } from './support/setUpTestServer';
 import { requestCode, submitCode, WRONG_CODE } from './support/signInRequests';
 

@@ -1,7 +1,7 @@
+import { DAY_MS, MINUTE_MS } from '@bank/domain/calendar/durations';
 import { createApiClient } from '../../dev/api/apiClient';
 import { runConcurrently } from '../../test/support/runConcurrently';
 import { generateEmail } from '../../test/support/startBackend';
-import { DAY_MS, MINUTE_MS } from '../src/clock';
 import { setUpTestServer } from './support/setUpTestServer';
 import { countStatuses, requestCode, submitCode, WRONG_CODE } from './support/signInRequests';
 

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@bank/domain/calendar/durations';
 import { DEFAULT_RATES } from '@bank/domain/family/family';
 import * as z from 'zod';
 import { EDIT_GENERATORS } from './editGenerators';
@@ -11,7 +12,7 @@ import { type Sabotage, World } from './World';
 export const STEPS_PER_EPISODE = 2000;
 
 const STEPS_PER_LEDGER_CHECK = 400;
-const HOUR_MS = 3_600_000;
+
 const REPORTED_EVENT_COUNT = 25;
 
 /** Both of the owner's devices complete Setup, a second parent joins and a child's device is paired. */

@@ -1,8 +1,7 @@
+import { DAY_MS, HOUR_MS } from '@bank/domain/calendar/durations';
 import type { SimulatedDevice } from './SimulatedDevice';
 import { performUserAction } from './userActions';
 import type { World } from './World';
-
-const DAY_MS = 86_400_000;
 
 const STEP_WEIGHTS = { moveMessage: 56, userAction: 33, environment: 11 };
 
@@ -33,7 +32,7 @@ export const ENVIRONMENT_EVENTS: Record<
   goOffline: (_world, device) => device.hardware.setOnline(false),
   goOnline: (_world, device) => device.hardware.setOnline(true),
   exceedTimeout: (world) => world.advanceTime(world.random.pickInteger(15_000, 60_000)),
-  skipDays: (world) => world.advanceTime(world.random.pickInteger(DAY_MS / 24, 25 * DAY_MS)),
+  skipDays: (world) => world.advanceTime(world.random.pickInteger(HOUR_MS, 25 * DAY_MS)),
   runScheduler: (world) => world.runScheduler(),
   setClockError(world, device) {
     device.hardware.clock.setTime(world.getNowMs() + world.random.pickItem([-DAY_MS, 0, DAY_MS]));

@@ -1,4 +1,5 @@
 import { findFamily } from '@bank/domain/bank/queries';
+import { MINUTE_MS } from '@bank/domain/calendar/durations';
 import { getDayInZone } from '@bank/domain/calendar/timeZone';
 import { ApiError } from '../api/ApiError';
 import { type ApiClient, type ApiRequest, createApiClient } from '../api/createApiClient';
@@ -12,8 +13,6 @@ import type { SessionData } from './engineState';
 import { readPreferences, writePreference } from './preferences';
 import type { Identity } from './sessionRecord';
 import { getUserPrefix } from './sessionStorage';
-
-const MINUTE_MS = 60_000;
 
 interface Credentials {
   serverUrl: string;

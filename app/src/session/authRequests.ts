@@ -1,4 +1,9 @@
-import { type TokenResponse, tokenResponseSchema } from '@bank/domain/protocol/auth';
+import {
+  SIGN_IN_UNAVAILABLE_MESSAGE,
+  type TokenResponse,
+  tokenResponseSchema,
+  WRONG_CODE_MESSAGE,
+} from '@bank/domain/protocol/auth';
 import * as z from 'zod';
 import { ApiError } from '../api/ApiError';
 import { createApiClient } from '../api/createApiClient';
@@ -8,9 +13,9 @@ import { createFailure, type Failure, type Outcome, SUCCESS } from './outcome';
 function toSignInFailure(error: unknown): Failure {
   if (!(error instanceof ApiError)) throw error;
   if (error.kind === 'offline') return createFailure('Connect to sign in');
-  if (error.status === 401) return createFailure('Code incorrect or expired');
+  if (error.status === 401) return createFailure(WRONG_CODE_MESSAGE);
   if (error.status === 400 || error.status === 429) return createFailure(error.message);
-  return createFailure("Can't sign in right now, try again");
+  return createFailure(SIGN_IN_UNAVAILABLE_MESSAGE);
 }
 
 export async function sendCodeRequest(

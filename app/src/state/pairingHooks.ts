@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@bank/domain/calendar/durations';
 import {
   type Pairing,
   PAIRING_LIFETIME_MINUTES,
@@ -9,7 +10,7 @@ import { useClock } from './deviceHooks';
 import { useSignedInDevices } from './signedInDeviceHooks';
 import { useApi } from './useApi';
 
-const LIFETIME_MS = PAIRING_LIFETIME_MINUTES * 60_000;
+const LIFETIME_MS = PAIRING_LIFETIME_MINUTES * MINUTE_MS;
 const POLL_INTERVAL_MS = 2_000;
 
 /** Issues a code on mount, and a new one on `refetch`. */

@@ -1,8 +1,9 @@
+import { DAY_MS } from '@bank/domain/calendar/durations';
 import { createJsonResponse } from '../support/createHttpAdapter';
 import { flushPromises } from '../support/flushPromises';
 import { failStorage, launchClient, listStoredKeys, setUpFamily } from '../support/launchClient';
 
-const WEEK_MS = 7 * 86_400_000;
+const WEEK_MS = 7 * DAY_MS;
 
 const isPush = (request) => request.method === 'POST' && request.path === '/sync';
 

@@ -1,9 +1,8 @@
+import { DAY_MS } from '@bank/domain/calendar/durations';
 import { createJsonResponse } from '../support/createHttpAdapter';
 import { createTestDevice } from '../support/createTestDevice';
 import { flushPromises } from '../support/flushPromises';
 import { addSignedInDevice, launchClient, setUpFamily, signIn } from '../support/launchClient';
-
-const DAY_MS = 86_400_000;
 
 async function advanceTime(device, durationMs) {
   device.clock.advanceTime(durationMs);

@@ -3,7 +3,7 @@ import { EMPTY_BANK, putRows } from '../bank/bank';
 import { findFamily, getFamilyToday } from '../bank/queries';
 import { ROW_SCHEMAS } from '../bank/rowSchemas';
 import { type RowOf, type Rows, TABLE_NAMES, type TableName } from '../bank/tables';
-import { addDays } from '../calendar/day';
+import { addDays, getUtcDay } from '../calendar/day';
 import { type Refusal, refuseAtLimit, refuseInvalid } from '../changes/refusal';
 import { LIMITS } from '../limits';
 import { settleSchedules } from '../schedules/settleSchedules';
@@ -85,7 +85,7 @@ export class BackupReader {
   private createCheckContext(): RowCheckContext {
     const today = findFamily(this.bank)
       ? getFamilyToday(this.bank, this.nowMs)
-      : new Date(this.nowMs).toISOString().slice(0, 10);
+      : getUtcDay(this.nowMs);
     return {
       hasRow: (table, id) => this.idsByTable.get(table)?.has(id) ?? false,
       latestDay: addDays(today, TIME_ZONE_MARGIN_DAYS),

@@ -1,23 +1,23 @@
+import { DAY_MS } from './durations';
+
 /** A calendar date as `yyyy-mm-dd`. String order equals chronological order. */
 export type Day = string;
-
-const DAY_MS = 86_400_000;
 
 function toUtcMs(day: Day): number {
   return Date.parse(`${day}T00:00:00Z`);
 }
 
-function fromUtcMs(utcMs: number): Day {
+export function getUtcDay(utcMs: number): Day {
   return new Date(utcMs).toISOString().slice(0, 10);
 }
 
 export function isDay(text: string): boolean {
   const utcMs = /^\d{4}-\d{2}-\d{2}$/.test(text) ? toUtcMs(text) : NaN;
-  return !Number.isNaN(utcMs) && fromUtcMs(utcMs) === text;
+  return !Number.isNaN(utcMs) && getUtcDay(utcMs) === text;
 }
 
 export function addDays(day: Day, dayCount: number): Day {
-  return fromUtcMs(toUtcMs(day) + dayCount * DAY_MS);
+  return getUtcDay(toUtcMs(day) + dayCount * DAY_MS);
 }
 
 export function countDaysBetween(from: Day, to: Day): number {

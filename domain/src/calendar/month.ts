@@ -7,7 +7,7 @@ function toMonthIndex(month: Month): number {
   return Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1;
 }
 
-function fromMonthIndex(index: number): Month {
+function getMonthAtIndex(index: number): Month {
   return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`;
 }
 
@@ -16,7 +16,7 @@ export function getMonth(day: Day): Month {
 }
 
 export function addMonths(month: Month, monthCount: number): Month {
-  return fromMonthIndex(toMonthIndex(month) + monthCount);
+  return getMonthAtIndex(toMonthIndex(month) + monthCount);
 }
 
 export function countMonthsBetween(from: Month, to: Month): number {
@@ -27,7 +27,7 @@ export function countMonthsBetween(from: Month, to: Month): number {
 export function listMonths(from: Month, to: Month): Month[] {
   const firstIndex = toMonthIndex(from);
   const length = Math.max(0, countMonthsBetween(from, to) + 1);
-  return Array.from({ length }, (_, offset) => fromMonthIndex(firstIndex + offset));
+  return Array.from({ length }, (_, offset) => getMonthAtIndex(firstIndex + offset));
 }
 
 export function getFirstDay(month: Month): Day {

@@ -6,6 +6,8 @@ export type DateOrder = 'DAY_FIRST' | 'MONTH_FIRST';
 export type ParsedDay =
   { ok: true; day: Day } | { ok: false; cause: 'NOT_A_DATE' | 'AMBIGUOUS'; message: string };
 
+export const NOT_A_DATE_MESSAGE = 'Enter a date like 4 May 2024';
+
 const TIME_SUFFIX = /(t|,?\s+)\d{1,2}:\d{2}(:\d{2}(\.\d+)?)?\s*([ap]m|z|[+-]\d{2}:?\d{2})?$/;
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th)( of)?\b/;
@@ -58,7 +60,7 @@ function listReadings(text: string, order: DateOrder | null): string[] {
 export function parseDay(text: string, order: DateOrder | null): ParsedDay {
   const readings = text.length <= 64 ? listReadings(text, order) : [];
   const [day, otherDay] = [...new Set(readings.filter(isDay))];
-  if (!day) return { ok: false, cause: 'NOT_A_DATE', message: 'Enter a date like 4 May 2024' };
+  if (!day) return { ok: false, cause: 'NOT_A_DATE', message: NOT_A_DATE_MESSAGE };
   if (otherDay) {
     const message = `This could be ${formatDay(day)} or ${formatDay(otherDay)}`;
     return { ok: false, cause: 'AMBIGUOUS', message };

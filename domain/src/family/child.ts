@@ -16,3 +16,5 @@ export const childSchema = z.object({
 });
 
 export type Child = z.infer<typeof childSchema>;
+
+export type Teaching = Pick<Child, 'teachingRate' | 'teachingFrom' | 'teachingCapMinor' | 'scale'>;

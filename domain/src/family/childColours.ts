@@ -13,3 +13,10 @@ export const CHILD_COLOURS = [
   { name: 'Lime', hex: '#9bc53d' },
   { name: 'Brown', hex: '#96694b' },
 ] as const;
+
+/** Returns the first swatch that none of `children` has, or else the first swatch. */
+export function pickUnusedColour(children: readonly { colour: string }[]): string {
+  const usedColours = children.map(({ colour }) => colour.toLowerCase());
+  const swatch = CHILD_COLOURS.find(({ hex }) => !usedColours.includes(hex)) ?? CHILD_COLOURS[0];
+  return swatch.hex;
+}

@@ -8,7 +8,7 @@ import { isRefusal, type Refusal, refuse, refuseInvalid } from '../changes/refus
 import type { RuleContext, TableRule } from '../changes/tableRule';
 import type { Account, AccountType } from '../ledger/account';
 import { LIMITS } from '../limits';
-import { type Child, childSchema } from './child';
+import { type Child, childSchema, type Teaching } from './child';
 import { makeChildNameUnique } from './childName';
 
 const patchSchema = childSchema
@@ -24,7 +24,6 @@ const patchSchema = childSchema
   .partial();
 
 type Patch = z.infer<typeof patchSchema>;
-type Teaching = Pick<Child, 'teachingRate' | 'teachingFrom' | 'teachingCapMinor' | 'scale'>;
 
 const NO_TEACHING = { teachingRate: null, teachingFrom: null, teachingCapMinor: null };
 

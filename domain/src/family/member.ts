@@ -13,11 +13,12 @@ export const memberSchema = z.object({
 
 export type Member = z.infer<typeof memberSchema>;
 
-export function createMember(
-  user: { id: string; email: string },
-  role: Member['role'],
-  timestamp: string,
-): Member {
+export interface User {
+  id: string;
+  email: string;
+}
+
+export function createMember(user: User, role: Member['role'], timestamp: string): Member {
   const localPart = user.email.slice(0, user.email.lastIndexOf('@'));
   const name = truncateText(localPart, LIMITS.memberNameLength);
   return { ...createRowFields(user.id, timestamp), role, name, email: user.email };

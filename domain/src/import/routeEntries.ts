@@ -4,7 +4,7 @@ import { decideChange } from '../changes/decideChange';
 import { createDraft, type Draft, stageRows } from '../changes/draft';
 import { isRefusal, type Refusal } from '../changes/refusal';
 import type { ChangeContext } from '../changes/tableRule';
-import { CHILD_COLOURS } from '../family/childColours';
+import { pickUnusedColour } from '../family/childColours';
 import { findChildByName } from '../family/childName';
 import { groupBy } from '../groupBy';
 import type { Account, AccountType } from '../ledger/account';
@@ -30,13 +30,12 @@ function refuseRouting(line: number | null, message: string, option?: 'accountId
 
 function addChild(draft: Draft, name: string, context: ImportContext): Draft | Refusal {
   const { createId, nowMs } = context;
-  const usedColours = listChildren(draft.bank).map((child) => child.colour);
-  const colour = CHILD_COLOURS.find(({ hex }) => !usedColours.includes(hex)) ?? CHILD_COLOURS[0];
+
   const row = {
     id: createId(),
     updatedAt: new Date(nowMs).toISOString(),
     name,
-    colour: colour.hex,
+    colour: pickUnusedColour(listChildren(draft.bank)),
     everydayAccountId: createId(),
     savingsAccountId: createId(),
   };

@@ -4,6 +4,8 @@ import { actorSchema } from '../family/actor';
 
 export const CODE_LENGTH = 8;
 
+export const WRONG_CODE_MESSAGE = 'Code incorrect or expired';
+export const SIGN_IN_UNAVAILABLE_MESSAGE = "Can't sign in right now, try again";
 const EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com';
 
 /** Addresses are trimmed and compared without case. */

@@ -1,7 +1,7 @@
 import { BACKUP_LIMITS, BACKUP_TOO_LARGE_MESSAGE } from '@bank/domain/backup/backupFormat';
 import { BackupReader } from '@bank/domain/backup/BackupReader';
-import { isRefusal, refuse } from '@bank/domain/changes/refusal';
-import { createMember } from '@bank/domain/family/member';
+import { isRefusal } from '@bank/domain/changes/refusal';
+import { createMember, type User } from '@bank/domain/family/member';
 import { BACKUP_PATH, RESTORE_PATH, restoreResponseSchema } from '@bank/domain/protocol/backup';
 import { v7 as createId } from 'uuid';
 import type { LockedFamily } from '../bank/withFamilyLock';
@@ -11,16 +11,16 @@ import type { Api } from '../http/Api';
 import { RefusalError } from '../http/HttpError';
 import { binarySchema, registerUploadRoute, UPLOAD_SCHEMA } from '../http/registerUploadRoute';
 import type { ServerContext } from '../ServerContext';
-import { getMembership, getSession } from '../sessions/requestIdentity';
+import { getMembership, getUser } from '../sessions/requestIdentity';
 import { createBackup } from './createBackup';
 import { readBackupLines } from './readBackupLines';
 
 const FILE_LIMIT = { maxBytes: BACKUP_LIMITS.fileBytes, message: BACKUP_TOO_LARGE_MESSAGE };
 
 /** Throws `RefusalError`, which rolls back the rows written so far. */
-async function restoreBackup(family: LockedFamily, file: Buffer, userId: string, now: Date) {
+async function restoreBackup(family: LockedFamily, file: Buffer, user: User, now: Date) {
   const reader = new BackupReader(
-    { familyId: family.familyId, ownerUserId: userId },
+    { familyId: family.familyId, ownerUserId: user.id },
     now.getTime(),
   );
   for await (const value of readBackupLines(file)) {
@@ -31,11 +31,6 @@ async function restoreBackup(family: LockedFamily, file: Buffer, userId: string,
   const refusal = reader.finish();
   if (refusal) throw new RefusalError(refusal);
 
-  const user = await family.db
-    .selectFrom('users')
-    .select(['id', 'email'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
   await family.writeRows({ members: [createMember(user, 'OWNER', now.toISOString())] });
 }
 
@@ -73,11 +68,10 @@ export function registerBackupRoutes(api: Api, context: ServerContext): void {
         },
       },
       async (request) => {
-        const { actor } = getSession(request);
-        if (actor.role === 'CHILD') throw new RefusalError(refuse('FORBIDDEN'));
+        const user = getUser(request);
         const familyId = createId();
-        await withNewFamily(context, { userId: actor.id, familyId }, (family) =>
-          restoreBackup(family, request.body, actor.id, context.clock.now()),
+        await withNewFamily(context, { userId: user.id, familyId }, (family) =>
+          restoreBackup(family, request.body, user, context.clock.now()),
         );
         return { familyId };
       },

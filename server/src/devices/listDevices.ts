@@ -1,13 +1,12 @@
 import type { Device } from '@bank/domain/protocol/devices';
 import type { ServerContext } from '../ServerContext';
-import { SESSION_IDLE_TIMEOUT_MS } from '../sessions/findSession';
+import { getIdleCutoff } from '../sessions/findSession';
 
 async function selectFamilySessions({ db, clock }: ServerContext, familyId: string) {
-  const idleSince = new Date(clock.now().getTime() - SESSION_IDLE_TIMEOUT_MS);
   const unexpiredSessions = db
     .selectFrom('sessions')
     .select(['sessions.id', 'sessions.deviceName', 'sessions.createdAt', 'sessions.lastUsedAt'])
-    .where('sessions.lastUsedAt', '>', idleSince)
+    .where('sessions.lastUsedAt', '>', getIdleCutoff(clock.now()))
     .orderBy('sessions.lastUsedAt', 'desc');
 
   const parentSessions = await unexpiredSessions

@@ -1,3 +1,4 @@
+import { getUtcDay } from '@bank/domain/calendar/day';
 import type { Cell, Sheet } from '@bank/domain/import/sheet';
 import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
@@ -11,7 +12,7 @@ const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 
 function toCell(value: unknown): Cell {
   // The reader gives a date cell's calendar date in UTC.
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  if (value instanceof Date) return getUtcDay(value.getTime());
   return typeof value === 'number' ? value : String(value ?? '').trim();
 }
 

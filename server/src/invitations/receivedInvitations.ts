@@ -1,4 +1,4 @@
-import { createMember } from '@bank/domain/family/member';
+import { createMember, type User } from '@bank/domain/family/member';
 import type { ReceivedInvitation } from '@bank/domain/protocol/invitations';
 import { withFamilyLock } from '../bank/withFamilyLock';
 import { lockUserWithoutFamily } from '../bank/withNewFamily';
@@ -27,7 +27,7 @@ export function listReceivedInvitations(
 /** Adds `user` to the inviting family. Throws status 409, and changes nothing, if they have one. */
 export async function acceptInvitation(
   context: ServerContext,
-  user: { id: string; email: string },
+  user: User,
   invitationId: string,
 ): Promise<void> {
   const invitation = await context.db

@@ -1,27 +1,17 @@
-import { refuse } from '@bank/domain/changes/refusal';
 import {
   invitationRequestSchema,
   receivedInvitationsResponseSchema,
   sentInvitationSchema,
   sentInvitationsResponseSchema,
 } from '@bank/domain/protocol/invitations';
-import type { FastifyRequest } from 'fastify';
 import { type Api, NO_CONTENT } from '../http/Api';
 import { getClientAddress } from '../http/getClientAddress';
-import { RefusalError } from '../http/HttpError';
 import { idParamsSchema } from '../http/idParamsSchema';
 import type { ServerContext } from '../ServerContext';
-import { getMembership, getSession } from '../sessions/requestIdentity';
+import { getMembership, getUser } from '../sessions/requestIdentity';
 import { deleteInvitation } from './deleteInvitation';
 import { acceptInvitation, listReceivedInvitations } from './receivedInvitations';
 import { listSentInvitations, sendInvitation } from './sentInvitations';
-
-/** Throws status 403 for a child's device, which has no user. */
-function getUser(request: FastifyRequest) {
-  const { user } = getSession(request);
-  if (!user) throw new RefusalError(refuse('FORBIDDEN'));
-  return user;
-}
 
 function registerOwnerRoutes(api: Api, context: ServerContext): void {
   api.get(

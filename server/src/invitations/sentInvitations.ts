@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@bank/domain/calendar/durations';
 import { refuseAtLimit } from '@bank/domain/changes/refusal';
+import { LIMITS } from '@bank/domain/limits';
 import {
   INVITATION_LIFETIME_DAYS,
   INVITATION_MAIL_FAILED_MESSAGE,
@@ -7,12 +9,8 @@ import {
 } from '@bank/domain/protocol/invitations';
 import { consumeAttempt, refundAttempt } from '../attempts/attemptLimits';
 import { withFamilyLock } from '../bank/withFamilyLock';
-import { DAY_MS } from '../clock';
 import { HttpError, RefusalError, UnauthorizedError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
-
-/** Counts the owner, the other members and the unexpired invitations. */
-const MAX_MEMBER_COUNT = 8;
 
 const MAILS_PER_RECIPIENT = { name: 'invitations-recipient', maxCount: 3, windowMs: DAY_MS };
 const MAILS_PER_FAMILY = { name: 'invitations-family', maxCount: 20, windowMs: DAY_MS };
@@ -58,8 +56,8 @@ async function assertCanInvite(
 
   const invitations = await listSentInvitations(context, familyId);
   const otherInvitations = invitations.filter((invitation) => invitation.email !== email);
-  if (members.length + otherInvitations.length >= MAX_MEMBER_COUNT) {
-    const message = `A bank can have up to ${MAX_MEMBER_COUNT} grown-ups, counting invitations`;
+  if (members.length + otherInvitations.length >= LIMITS.memberCount) {
+    const message = `A bank can have up to ${LIMITS.memberCount} grown-ups, counting invitations`;
     throw new RefusalError(refuseAtLimit(message));
   }
 }

@@ -15,8 +15,8 @@ export function removeMember(
 ): Promise<void> {
   return withMemberLock(context, { familyId, actor }, async (family) => {
     const bank = await family.loadBank({ ...EMPTY_SCOPE, ids: { members: [memberId] } });
-    const member = bank.members.get(memberId);
-    if (!member || member.deleted) throw new HttpError(404, 'They are not in this bank');
+    const member = bank.members.getLive(memberId);
+    if (!member) throw new HttpError(404, 'They are not in this bank');
     if (!canRemoveMember(actor, member)) throw new RefusalError(refuse('FORBIDDEN'));
 
     const timestamp = context.clock.now().toISOString();

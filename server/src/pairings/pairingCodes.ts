@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '@bank/domain/calendar/durations';
 import { EMPTY_SCOPE } from '@bank/domain/changes/scope';
-import type { TokenResponse } from '@bank/domain/protocol/auth';
+import { type TokenResponse, WRONG_CODE_MESSAGE } from '@bank/domain/protocol/auth';
 import {
   type Pairing,
   PAIRING_CODE_ALPHABET,
@@ -9,7 +10,6 @@ import {
 } from '@bank/domain/protocol/pairings';
 import { consumeAttempt, refundAttempt } from '../attempts/attemptLimits';
 import { withFamilyLock, withMemberLock } from '../bank/withFamilyLock';
-import { DAY_MS, MINUTE_MS } from '../clock';
 import { HttpError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
 import { createSession } from '../sessions/createSession';
@@ -18,8 +18,6 @@ import type { Membership } from '../sessions/requestIdentity';
 const CODES_PER_FAMILY = { name: 'pairings-family', maxCount: 100, windowMs: DAY_MS };
 // A wrong guess names no family, so any counter wider than one client would lock other families out.
 const FAILURES_PER_CLIENT = { name: 'pairing-failures', maxCount: 20, windowMs: 15 * MINUTE_MS };
-
-const WRONG_CODE_MESSAGE = 'Code incorrect or expired';
 
 function generatePairingCode(): string {
   const pickCharacter = () => PAIRING_CODE_ALPHABET[randomInt(PAIRING_CODE_ALPHABET.length)];
@@ -39,8 +37,8 @@ export async function issuePairingCode(
   await consumeAttempt(context, CODES_PER_FAMILY, familyId);
 
   return withMemberLock(context, { familyId, actor }, async (family) => {
-    const child = (await family.loadBank(EMPTY_SCOPE)).children.get(childId);
-    if (!child || child.deleted) throw new HttpError(404, 'This child is not in this bank');
+    const child = (await family.loadBank(EMPTY_SCOPE)).children.getLive(childId);
+    if (!child) throw new HttpError(404, 'This child is not in this bank');
 
     const code = generatePairingCode();
     const now = context.clock.now();
@@ -80,8 +78,8 @@ export async function redeemPairingCode(
       .deleteFrom('pairings')
       .where('codeHash', '=', codeHash)
       .executeTakeFirst();
-    const child = (await loadBank(EMPTY_SCOPE)).children.get(pairing.childId);
-    if (!numDeletedRows || !child || child.deleted) throw new HttpError(401, WRONG_CODE_MESSAGE);
+    const child = (await loadBank(EMPTY_SCOPE)).children.getLive(pairing.childId);
+    if (!numDeletedRows || !child) throw new HttpError(401, WRONG_CODE_MESSAGE);
 
     await refundAttempt({ ...context, db }, FAILURES_PER_CLIENT, clientAddress);
     const accessToken = await createSession(context, db, { child, deviceName });

@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@bank/domain/calendar/durations';
 import type { FastifyInstance } from 'fastify';
-import { MINUTE_MS } from '../clock';
 import type { ServerContext } from '../ServerContext';
 import { runDueWork } from './runDueWork';
 

@@ -1,7 +1,7 @@
 import { withFamilyLock } from '../bank/withFamilyLock';
 import { UnauthorizedError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
-import { SESSION_IDLE_TIMEOUT_MS } from '../sessions/findSession';
+import { getIdleCutoff } from '../sessions/findSession';
 import { listDueFamilyIds } from './listDueFamilyIds';
 import { settleFamily } from './settleFamily';
 
@@ -10,8 +10,7 @@ const WORKER_COUNT = 4;
 
 async function deleteExpiredRows({ db, clock }: ServerContext): Promise<void> {
   const now = clock.now();
-  const idleSince = new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS);
-  await db.deleteFrom('sessions').where('lastUsedAt', '<=', idleSince).execute();
+  await db.deleteFrom('sessions').where('lastUsedAt', '<=', getIdleCutoff(now)).execute();
   await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
   await db.deleteFrom('attempts').where('expiresAt', '<=', now).execute();
   await db.deleteFrom('invitations').where('expiresAt', '<=', now).execute();

@@ -1,10 +1,11 @@
+import { DAY_MS, MINUTE_MS } from '@bank/domain/calendar/durations';
 import type { Actor } from '@bank/domain/family/actor';
-import { DAY_MS, MINUTE_MS } from '../clock';
+import type { User } from '@bank/domain/family/member';
 import { executeSql } from '../database/executeSql';
 import type { ServerContext } from '../ServerContext';
 import type { TokenClaims } from './accessTokens';
 
-export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** Keeps most requests free of a write to the session's row. */
 const RENEWAL_INTERVAL_MS = 10 * MINUTE_MS;
 
@@ -12,7 +13,7 @@ export interface Session {
   id: string;
   actor: Actor;
   /** Null on a child's device. */
-  user: { id: string; email: string } | null;
+  user: User | null;
   /** Null until the user has set up or joined a family. */
   familyId: string | null;
 }
@@ -32,6 +33,11 @@ const SESSION_SQL = `
   left join users on users.id = sessions.user_id
   left join members on members.id = sessions.user_id and not members.deleted
   where sessions.id = $1 and coalesce(sessions.user_id, sessions.child_id) = $2`;
+
+/** A session whose `lastUsedAt` is not later than the result has expired. */
+export function getIdleCutoff(now: Date): Date {
+  return new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS);
+}
 
 /** Resolves verified `claims` to who is asking, and renews the session. Null once it has ended. */
 export async function findSession(

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@bank/domain/calendar/durations';
 import { refuse } from '@bank/domain/changes/refusal';
 import type { Actor } from '@bank/domain/family/actor';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { MINUTE_MS } from '../clock';
 import { getClientAddress } from '../http/getClientAddress';
 import { RefusalError, TooManyRequestsError, UnauthorizedError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';

@@ -1,5 +1,6 @@
 import { refuse } from '@bank/domain/changes/refusal';
 import type { Actor } from '@bank/domain/family/actor';
+import type { User } from '@bank/domain/family/member';
 import type { FastifyRequest } from 'fastify';
 import { RefusalError, UnauthorizedError } from '../http/HttpError';
 import type { TokenClaims } from './accessTokens';
@@ -27,4 +28,11 @@ export function getMembership(request: FastifyRequest): Membership {
   const { familyId, actor } = getSession(request);
   if (familyId === null) throw new RefusalError(refuse('FORBIDDEN'));
   return { familyId, actor };
+}
+
+/** Throws status 403 for a child's device, which has no user. */
+export function getUser(request: FastifyRequest): User {
+  const { user } = getSession(request);
+  if (!user) throw new RefusalError(refuse('FORBIDDEN'));
+  return user;
 }

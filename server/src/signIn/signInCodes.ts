@@ -1,5 +1,6 @@
+import { DAY_MS, MINUTE_MS } from '@bank/domain/calendar/durations';
+import { SIGN_IN_UNAVAILABLE_MESSAGE, WRONG_CODE_MESSAGE } from '@bank/domain/protocol/auth';
 import { consumeAttempt, refundAttempt } from '../attempts/attemptLimits';
-import { DAY_MS, MINUTE_MS } from '../clock';
 import { HttpError } from '../http/HttpError';
 import type { ServerContext } from '../ServerContext';
 import { generateCode } from './generateCode';
@@ -53,7 +54,7 @@ export async function issueCode(
       'Sending a sign-in code failed; check SMTP_URL and MAIL_FROM',
     );
     await refundAttempt(context, CODES_PER_EMAIL, email);
-    throw new HttpError(503, "Can't sign in right now, try again");
+    throw new HttpError(503, SIGN_IN_UNAVAILABLE_MESSAGE);
   }
 }
 
@@ -88,6 +89,6 @@ export async function redeemCode(
   const isCorrect = await context.db
     .transaction()
     .execute((db) => checkGuess({ ...context, db }, email, code));
-  if (!isCorrect) throw new HttpError(401, 'Code incorrect or expired');
+  if (!isCorrect) throw new HttpError(401, WRONG_CODE_MESSAGE);
   await refundAttempt(context, FAILURES_PER_CLIENT, clientAddress);
 }

@@ -1,9 +1,9 @@
+import { DAY_MS } from '@bank/domain/calendar/durations';
 import { joinFamily } from '../../../dev/api/familyMembers';
 import { createFamily } from '../../../dev/api/familyClient';
 import { runConcurrently } from '../../../test/support/runConcurrently';
 import { generateEmail } from '../../../test/support/startBackend';
 import { startInbox } from '../../../test/support/startInbox';
-import { DAY_MS } from '../../src/clock';
 import { createSmtpCodeSender } from '../../src/signIn/createSmtpCodeSender';
 import { setUpTestServer } from '../support/setUpTestServer';
 

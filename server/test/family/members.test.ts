@@ -1,6 +1,6 @@
+import { DAY_MS } from '@bank/domain/calendar/durations';
 import { LIVE_UNAUTHORIZED_CODE } from '@bank/domain/protocol/live';
 import { issuePairingCode, joinFamily, pairChildDevice } from '../../../dev/api/familyMembers';
-import { DAY_MS } from '../../src/clock';
 import { openLiveSocket } from '../support/openLiveSocket';
 import { setUpTestServer } from '../support/setUpTestServer';
 

@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@bank/domain/calendar/durations';
 import { formatPairingCode, normalizePairingCode } from '@bank/domain/protocol/pairings';
 import { issuePairingCode } from '../../../dev/api/familyMembers';
 import { runConcurrently } from '../../../test/support/runConcurrently';
-import { MINUTE_MS } from '../../src/clock';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const WRONG_CODE = '000000000000';

@@ -1,7 +1,6 @@
 import { listChildren } from '@bank/domain/bank/queries';
 import { REFUSAL_MESSAGES } from '@bank/domain/changes/refusal';
-import type { Child } from '@bank/domain/family/child';
-import { CHILD_COLOURS } from '@bank/domain/family/childColours';
+import { pickUnusedColour } from '@bank/domain/family/childColours';
 import { LIMITS } from '@bank/domain/limits';
 import { useState } from 'react';
 import { useBank } from '../../state/bankHooks';
@@ -9,11 +8,6 @@ import { useCreateId } from '../../state/deviceHooks';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ChildForm } from './ChildForm';
-
-function findUnusedColour(siblings: Child[]): string {
-  const usedColours = siblings.map((sibling) => sibling.colour.toLowerCase());
-  return (CHILD_COLOURS.find(({ hex }) => !usedColours.includes(hex)) ?? CHILD_COLOURS[0]).hex;
-}
 
 export function AddChildScreen() {
   const createId = useCreateId();
@@ -38,7 +32,7 @@ export function AddChildScreen() {
     <ChildForm
       title="Add child"
       childId={ids.id}
-      initialFields={{ name: '', colour: findUnusedColour(siblings) }}
+      initialFields={{ name: '', colour: pickUnusedColour(siblings) }}
       createEdit={(fields) => ({ table: 'children', row: { ...ids, ...fields } })}
     />
   );

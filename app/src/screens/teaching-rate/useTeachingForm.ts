@@ -1,6 +1,6 @@
 import { getFamilyScale } from '@bank/domain/bank/queries';
 import { getMonth } from '@bank/domain/calendar/month';
-import type { Child } from '@bank/domain/family/child';
+import type { Child, Teaching } from '@bank/domain/family/child';
 import { parseRate, teachingRateSchema } from '@bank/domain/interest/rate';
 import { getExactScale, toMills, toMinor } from '@bank/domain/money/mills';
 import { useNavigation } from '@react-navigation/native';
@@ -12,8 +12,6 @@ import { useAmountInput } from '../../ui/form/useAmountInput';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { getSchemaError } from '../../ui/form/validators';
-
-type Teaching = Pick<Child, 'teachingRate' | 'teachingFrom' | 'teachingCapMinor' | 'scale'>;
 
 function validateRate({ value }: { value: string }) {
   return getSchemaError(teachingRateSchema, parseRate(value));

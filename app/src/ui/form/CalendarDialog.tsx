@@ -1,3 +1,4 @@
+import { getUtcDay } from '@bank/domain/calendar/day';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { Button } from '../Button';
@@ -24,8 +25,7 @@ function convertDayToLocalDate(day: string | undefined): Date | undefined {
 }
 
 function convertLocalDateToDay(date: Date): string {
-  const utcDate = new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
-  return utcDate.toISOString().slice(0, 10);
+  return getUtcDay(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
 }
 
 export function CalendarDialog({ day, min, max, onChange, onClose }: CalendarDialogProps) {

@@ -1,5 +1,6 @@
 import { daySchema } from '@bank/domain/bank/fields';
 import { isDay } from '@bank/domain/calendar/day';
+import { NOT_A_DATE_MESSAGE } from '@bank/domain/calendar/parseDay';
 import type { ZodType } from 'zod';
 
 export function getSchemaError(schema: ZodType, value: unknown): string | undefined {
@@ -8,5 +9,5 @@ export function getSchemaError(schema: ZodType, value: unknown): string | undefi
 
 /** Validates the value of a `DateField`. */
 export function getDayError(value: string): string | undefined {
-  return isDay(value) ? getSchemaError(daySchema, value) : 'Enter a date like 4 May 2024';
+  return isDay(value) ? getSchemaError(daySchema, value) : NOT_A_DATE_MESSAGE;
 }
