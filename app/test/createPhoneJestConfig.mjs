@@ -1,6 +1,8 @@
 /** Packages that publish JSX, Flow or only ES modules, as regular expressions. */
 const UNTRANSPILED_PACKAGES = [
-  '@?react-native[^/]*',
+  '@?react-native',
+  '@react-native-community',
+  'react-native-paper-dates',
   '@react-navigation',
   '@noble/hashes',
   '@exodus/bytes',
@@ -23,6 +25,6 @@ export function createPhoneJestConfig(platform) {
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     testMatch: ['<rootDir>/test/flows/*.test.tsx', `<rootDir>/test/flows/${platform}/*.test.tsx`],
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+    transformIgnorePatterns: [`/node_modules/(?!(.*/node_modules/)?(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   };
 }
