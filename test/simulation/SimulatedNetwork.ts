@@ -23,7 +23,7 @@ interface Message {
   request: HttpRequest;
   /** Set once the server has handled the request. */
   response?: HttpResponse;
-  /** Null when nobody waits for the reply any more. */
+  /** Null once the sender has timed out or been killed. */
   receiver: { resolve(response: HttpResponse): void; reject(error: Error): void } | null;
 }
 

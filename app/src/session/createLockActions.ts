@@ -37,8 +37,8 @@ export function createLockActions(engine: Engine) {
     const nowMs = ports.clock.now();
     if (nowMs < (getRetryAtMs(pin) ?? 0))
       return createFailure('Too many tries. Wait a little, then try again');
-    // The try is stored before it is checked, so that killing the app cannot make it free.
-    const counted = await engine.dispatch({ type: 'pinTried', nowMs });
+    // The attempt is stored before it is checked, so that killing the app cannot skip the delay.
+    const counted = await engine.dispatch({ type: 'pinAttempted', nowMs });
     if (!counted.ok) return counted;
     if ((await hashPin(pinText, pin.salt)) !== pin.hash)
       return createFailure('That PIN is not right');

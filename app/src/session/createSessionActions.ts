@@ -22,7 +22,7 @@ export function createSessionActions(engine: Engine) {
     const outcome = await engine.dispatch(
       { type: 'signedIn', serverUrl, identity },
       async (previous) => {
-        // The same address with a new id means that its bank was deleted: nobody can send that outbox.
+        // The same address with a new id means that its bank was deleted, so its outbox is orphaned.
         const isOrphaned =
           email !== null &&
           previous.identity?.email === email &&

@@ -4,14 +4,15 @@ import type { StoredPin } from './sessionRecord';
 
 export const PIN_LENGTH = 4;
 
-const FREE_FAILURE_COUNT = 2;
+const UNTHROTTLED_FAILURE_COUNT = 2;
 const FIRST_DELAY_MS = 30_000;
 const MAX_DELAY_MS = 15 * MINUTE_MS;
 
-/** Returns the device time before which no further try is checked, or null when tries are free. */
+/** Returns the device time before which no attempt is checked, or null when there is no delay. */
 export function getRetryAtMs({ failureCount, lastFailureMs }: StoredPin): number | null {
-  if (failureCount <= FREE_FAILURE_COUNT) return null;
+  if (failureCount <= UNTHROTTLED_FAILURE_COUNT) return null;
   return (
-    lastFailureMs + getBackoffMs(failureCount - FREE_FAILURE_COUNT, FIRST_DELAY_MS, MAX_DELAY_MS)
+    lastFailureMs +
+    getBackoffMs(failureCount - UNTHROTTLED_FAILURE_COUNT, FIRST_DELAY_MS, MAX_DELAY_MS)
   );
 }

@@ -37,7 +37,7 @@ export type SessionEvent =
   | { type: 'signedOut' }
   | { type: 'pinSet'; salt: string; hash: string }
   | { type: 'locked'; childId: string }
-  | { type: 'pinTried'; nowMs: number }
+  | { type: 'pinAttempted'; nowMs: number }
   | { type: 'unlocked' }
   | { type: 'pinReset' };
 
@@ -78,7 +78,7 @@ export function reduceSession(record: SessionRecord, event: SessionEvent): Sessi
       };
     case 'locked':
       return pin ? { ...record, lockedChildId: event.childId } : record;
-    case 'pinTried':
+    case 'pinAttempted':
       return {
         ...record,
         pin: pin && { ...pin, failureCount: pin.failureCount + 1, lastFailureMs: event.nowMs },

@@ -131,7 +131,7 @@ describe('the PIN', () => {
     expect(first.hash).not.toBe(second.hash);
   });
 
-  test('is not checked for 30 s after three wrong tries, even after a restart', async () => {
+  test('is not checked for 30 s after three failed attempts, even after a restart', async () => {
     const { device, client } = await setUpLockedDevice();
     for (let count = 0; count < 3; count++) await client.childLock.unlock(WRONG_PIN);
     client.stop();
@@ -143,7 +143,7 @@ describe('the PIN', () => {
     expect(await restarted.childLock.unlock(PIN)).toEqual({ ok: true });
   });
 
-  test('is not checked when the try cannot be counted', async () => {
+  test('is not checked when the attempt cannot be counted', async () => {
     const { device, client } = await setUpLockedDevice();
     failStorage(device, 'write', 'session');
     expect(await client.childLock.unlock(WRONG_PIN)).toMatchObject({ reason: 'NOT_SAVED' });

@@ -40,8 +40,8 @@ function listMatchingKeys(row: Transaction, keysByFingerprint: Map<string, strin
 
 /**
  * Marks the entries of one account that the bank already has. Each of `known` matches at most one
- * entry, so twins within a file are both kept. `known` holds the account's live transactions, and
- * the deleted ones of imports that are not undone.
+ * entry, so identical rows of a file are all kept. `known` holds the account's live transactions,
+ * and the deleted ones of imports that are not undone.
  */
 export function findDuplicates(
   entries: readonly AccountEntry[],

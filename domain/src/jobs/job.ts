@@ -21,7 +21,7 @@ function getPeriod(job: Pick<Job, 'repeat'>, week: Day): string {
   return job.repeat === 'ONCE' ? 'once' : week;
 }
 
-/** A child's "Done" and a parent's tick for the same `week` (a Monday) are the same request. */
+/** A child's "Done" and a parent's "Pay" for the same `week` (a Monday) are the same request. */
 export function getJobRequestId(
   job: Pick<Job, 'id' | 'repeat'>,
   childId: string,

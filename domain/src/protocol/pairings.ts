@@ -11,7 +11,7 @@ export const PAIRING_CODE_LENGTH = 12;
 export const PAIRING_LIFETIME_MINUTES = 10;
 
 /** Removes separators, converts to upper case, and reads O as 0 and I or L as 1. */
-export function normalizePairingCode(text: string): string {
+export function normalisePairingCode(text: string): string {
   return text
     .toUpperCase()
     .replace(/[^0-9A-Z]/g, '')
@@ -38,6 +38,6 @@ export const pairingResponseSchema = z.object({ code: z.string(), issuedAt: time
 export type Pairing = z.infer<typeof pairingResponseSchema>;
 
 export const pairingTokenRequestSchema = z.object({
-  code: z.string().max(64).overwrite(normalizePairingCode),
+  code: z.string().max(64).overwrite(normalisePairingCode),
   deviceName: deviceNameSchema,
 });

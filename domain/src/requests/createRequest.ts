@@ -49,7 +49,7 @@ function resolveJobContent(
   };
 }
 
-function resolveAskedContent(patch: RequestPatch, { bank }: RuleContext): Content | Refusal {
+function resolveFormContent(patch: RequestPatch, { bank }: RuleContext): Content | Refusal {
   const { kind, note = '', emoji = null } = patch;
   if (patch.jobId || patch.week) return refuseInvalid('jobId', 'jobId and week need kind JOB');
   const goalNameError = kind === 'GOAL' ? goalSchema.shape.name.safeParse(note).error : undefined;
@@ -70,7 +70,7 @@ export function createRequest(
   const childRefusal = checkReference(context.bank.children.get(childId), 'childId');
   if (childRefusal) return childRefusal;
   const content =
-    kind === 'JOB' ? resolveJobContent(id, fields, context) : resolveAskedContent(fields, context);
+    kind === 'JOB' ? resolveJobContent(id, fields, context) : resolveFormContent(fields, context);
   if (isRefusal(content)) return content;
   const undecided = { status: 'WAITING', reply: '', decidedOn: null } as const;
   return { ...createRowFields(id, context.timestamp), childId, kind, ...content, ...undecided };

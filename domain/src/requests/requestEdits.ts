@@ -23,7 +23,7 @@ export function createJobDoneEdit(job: Job, childId: string, today: Day): Edit {
   return { table: 'requests', row };
 }
 
-/** A parent's tick. It approves the child's "Done", or creates that request already approved. */
+/** A parent's "Pay". It approves the child's "Done", or creates that request already approved. */
 export function createJobPaymentEdit(job: Job, childId: string, today: Day): Edit {
   const fields = getJobRequestFields(job, childId, today);
   return { table: 'requests', row: { ...fields, status: 'APPROVED', decidedOn: today } };

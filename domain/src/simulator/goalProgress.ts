@@ -24,8 +24,8 @@ export function listGoalProgress(bank: Bank, childId: string, today: Day): GoalP
   const savings = getChildLedger(bank, childId, 'SAVINGS');
   const plan = getBaseline(bank, savings, today, MAX_HORIZON_MONTHS);
   const projection = projectPlan(plan);
-  const jarPlan = removeInterest(plan);
-  const jarProjection = projectPlan(jarPlan);
+  const planWithoutInterest = removeInterest(plan);
+  const projectionWithoutInterest = projectPlan(planWithoutInterest);
 
   let targetMills = 0;
   return goals.map((goal) => {
@@ -38,7 +38,12 @@ export function listGoalProgress(bank: Bank, childId: string, today: Day): GoalP
       savedMills,
       isReached: savedMills === priceMills,
       targetDay: findTargetDay(plan, projection, targetMills, today),
-      targetDayWithoutInterest: findTargetDay(jarPlan, jarProjection, targetMills, today),
+      targetDayWithoutInterest: findTargetDay(
+        planWithoutInterest,
+        projectionWithoutInterest,
+        targetMills,
+        today,
+      ),
     };
   });
 }

@@ -50,18 +50,18 @@ export function listSliderStops(baseline: ScenarioBaseline) {
 }
 
 /**
- * Lists the possible guesses, from the jar's amount upwards. The steps widen, so that a guess close
- * to the jar is precise and the slider's range does not disclose the answer.
+ * Lists the possible guesses, from the balance without interest upwards. The steps widen, so that a
+ * low guess is precise and the slider's range does not disclose the answer.
  */
 export function listGuessStops({ finalMills }: WhatIf): Mills[] {
-  const minMills = Math.max(finalMills.jar, MIN_GUESS_MILLS);
+  const minMills = Math.max(finalMills.withoutInterest, MIN_GUESS_MILLS);
   const maxRatio = Math.max(MIN_GUESS_RATIO, (2 * finalMills.withInterest) / minMills);
   const stops = Array.from({ length: GUESS_STOP_COUNT + 1 }, (_, index) => {
     const exponent = (index / GUESS_STOP_COUNT) ** 2;
     return Number((minMills * maxRatio ** exponent).toPrecision(2));
   });
   return insertStop(
-    stops.filter((mills) => mills > finalMills.jar),
-    finalMills.jar,
+    stops.filter((mills) => mills > finalMills.withoutInterest),
+    finalMills.withoutInterest,
   );
 }

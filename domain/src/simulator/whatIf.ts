@@ -10,7 +10,7 @@ const LATE_START_MONTHS = 12;
 interface Comparison<Value> {
   withInterest: Value;
   /** The same payments with no interest. */
-  jar: Value;
+  withoutInterest: Value;
   /** No payments and no interest for a year, and the same plan from then on. */
   lateStart: Value;
 }
@@ -23,7 +23,7 @@ export interface WhatIf {
   finalMills: Comparison<Mills>;
   /** Whether the cap limits the last month's interest, which makes the curve straight. */
   reachesCap: boolean;
-  reachesCeiling: boolean;
+  reachesBalanceLimit: boolean;
 }
 
 function delayPlan(plan: Plan): Plan {
@@ -42,19 +42,19 @@ export function projectWhatIf(baseline: ScenarioBaseline, scenario: Scenario): W
   const projection = projectPlan(plan);
   const lastMonth = projection[projection.length - 1];
   const withInterest = listBalances(plan, projection);
-  const jar = listBalances(removeInterest(plan));
+  const withoutInterest = listBalances(removeInterest(plan));
   const lateStart = listBalances(delayPlan(plan));
   const lastIndex = plan.months.length;
   const finalMills = {
     withInterest: withInterest[lastIndex] ?? 0,
-    jar: jar[lastIndex] ?? 0,
+    withoutInterest: withoutInterest[lastIndex] ?? 0,
     lateStart: lateStart[lastIndex] ?? 0,
   };
   return {
     days: [baseline.today, ...baseline.monthEnds.slice(0, lastIndex)],
-    curves: { withInterest, jar, lateStart },
+    curves: { withInterest, withoutInterest, lateStart },
     finalMills,
     reachesCap: lastMonth !== undefined && lastMonth.baseMills === lastMonth.terms?.capMills,
-    reachesCeiling: finalMills.withInterest >= LIMITS.balanceMills,
+    reachesBalanceLimit: finalMills.withInterest >= LIMITS.balanceMills,
   };
 }

@@ -28,7 +28,7 @@ test('the cap limits base interest but not the bonus', () => {
   });
 });
 
-test('interest stops at the balance ceiling', () => {
+test('interest stops at the balance limit', () => {
   expect(calculateInterest(LIMITS.balanceMills - 50, true, TERMS)).toEqual({
     baseMills: 50,
     bonusMills: 0,

@@ -1,6 +1,6 @@
 import { listOpenGoals } from '../../src/bank/queries';
+import { createReorderEdits, createPurchaseUndoEdits } from '../../src/goals/goalEdits';
 import { listGoalProgress } from '../../src/simulator/goalProgress';
-import { createMoveEdits, createPurchaseUndoEdits } from '../../src/simulator/goalEdits';
 import { createId, TestBank } from '../support/TestBank';
 import { addGoal, createSaver } from './createSaver';
 
@@ -50,7 +50,7 @@ test('a goal moves past another that has the same position', () => {
   family.save('goals', { id: addGoal(family, 'Book', 100), position: 1 });
   const goals = listOpenGoals(family.bank, family.ava.id);
 
-  for (const { table, row } of createMoveEdits(goals, goals[1], 0)) family.save(table, row);
+  for (const { table, row } of createReorderEdits(goals, goals[1], 0)) family.save(table, row);
   expect(listOpenGoals(family.bank, family.ava.id).map(({ name }) => name)).toEqual([
     'Book',
     'Kite',

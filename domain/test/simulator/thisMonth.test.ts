@@ -134,7 +134,7 @@ describe('explainRun', () => {
   });
 
   test('names the withdrawal that forfeited the bonus', () => {
-    expect(explainMay(runMay({}))).toMatchObject({
+    expect(explainMay(runMay({ teachingRate: null }))).toMatchObject({
       possibleBonusMills: 100,
       forfeitingWithdrawal: { date: '2024-05-12' },
     });

@@ -32,10 +32,10 @@ function postTwelveMonths(family) {
 }
 
 describe('projectWhatIf', () => {
-  test('the jar holds the balance and one payment for each real payday', () => {
+  test('the curve without interest is the balance and one payment for each real payday', () => {
     // June has two paydays left, July four and August five.
     const { curves } = projectScenario(createSaver(), { monthCount: 3 });
-    expect(curves.jar).toEqual([50_000, 55_000, 65_000, 77_500]);
+    expect(curves.withoutInterest).toEqual([50_000, 55_000, 65_000, 77_500]);
   });
 
   test('a weekly amount equal to the real one changes nothing', () => {
@@ -77,7 +77,7 @@ describe('projectWhatIf', () => {
     });
   });
 
-  test('interest stops exactly at the balance ceiling', () => {
+  test('interest stops exactly at the balance limit', () => {
     const whatIf = projectScenario(createSaver(), {
       weeklyMills: 0,
       baseRate: 120,
@@ -85,7 +85,7 @@ describe('projectWhatIf', () => {
     });
     expect(whatIf).toMatchObject({
       finalMills: { withInterest: LIMITS.balanceMills },
-      reachesCeiling: true,
+      reachesBalanceLimit: true,
     });
   });
 });

@@ -60,7 +60,7 @@ function measureSheet(xml: string): { rowCount: number; columnCount: number } {
 
 /**
  * Returns a workbook's XML parts by path, checked against IMPORT_LIMITS. The reader allocates a
- * sheet's whole rectangle, so a tiny file with one far-off cell could otherwise exhaust memory.
+ * sheet's whole rectangle, so one cell at a high address could otherwise exhaust memory.
  */
 export function unpackWorkbook(bytes: Buffer): Record<string, Buffer> {
   const parts = inflateXmlParts(bytes);

@@ -31,7 +31,7 @@ async function listenOnce(
     onConnect();
     for (;;) {
       await sleep(PROBE_INTERVAL_MS, undefined, { signal: interruption });
-      // A connection that only listens would never notice that its peer has vanished.
+      // A connection that only listens does not detect a half-open socket.
       await client.query('select 1');
     }
   } finally {

@@ -42,7 +42,7 @@ async function authorizeRequest(context: ServerContext, request: FastifyRequest)
 }
 
 /**
- * Checks each request from the cheapest test to the dearest, before its body is read: the token's
+ * Checks each request in ascending order of cost, before its body is read: the token's
  * signature, then the request rate, then the session's row and role.
  */
 export async function registerAccessControl(

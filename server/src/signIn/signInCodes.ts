@@ -13,7 +13,7 @@ const CODES_PER_CLIENT = { name: 'codes-client', maxCount: 200, windowMs: 15 * M
 const FAILURES_PER_EMAIL = { name: 'failures-email', maxCount: 20, windowMs: DAY_MS };
 const FAILURES_PER_CLIENT = { name: 'failures-client', maxCount: 200, windowMs: 15 * MINUTE_MS };
 
-interface Applicant {
+interface SignInAttempt {
   email: string;
   clientAddress: string;
 }
@@ -29,7 +29,7 @@ function hashCode(context: ServerContext, email: string, code: string): string {
 /** Sends a new code, which replaces any earlier one. It never reads whether `email` has a user. */
 export async function issueCode(
   context: ServerContext,
-  { email, clientAddress }: Applicant,
+  { email, clientAddress }: SignInAttempt,
 ): Promise<void> {
   await consumeAttempt(context, CODES_PER_CLIENT, clientAddress);
   await consumeAttempt(context, CODES_PER_EMAIL, email);
@@ -82,7 +82,7 @@ async function checkGuess(context: ServerContext, email: string, code: string): 
 /** Invalidates `code` if it is the current one for the address. Otherwise throws status 401 or 429. */
 export async function redeemCode(
   context: ServerContext,
-  { email, clientAddress }: Applicant,
+  { email, clientAddress }: SignInAttempt,
   code: string,
 ): Promise<void> {
   await consumeAttempt(context, FAILURES_PER_CLIENT, clientAddress);

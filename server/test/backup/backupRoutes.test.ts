@@ -101,7 +101,7 @@ test('pocket money continues after a restore without repeating a payday', async 
   expect(paydays).toEqual(['2024-06-08', '2024-06-15', '2024-06-22']);
 });
 
-test('a bank whose pocket money passed the balance ceiling can be restored', async () => {
+test('a bank whose pocket money passed the balance limit can be restored', async () => {
   const owner = await server.createFamily();
   const { id: childId, savingsAccountId } = await owner.addChild('Ava');
   const csv = 'Date,Amount,Note\n2024-01-31,100000000000,Interest\n';

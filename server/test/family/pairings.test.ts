@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@bank/domain/calendar/durations';
-import { formatPairingCode, normalizePairingCode } from '@bank/domain/protocol/pairings';
+import { formatPairingCode, normalisePairingCode } from '@bank/domain/protocol/pairings';
 import { issuePairingCode } from '../../../dev/api/familyMembers';
 import { runConcurrently } from '../../../test/support/runConcurrently';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -43,7 +43,7 @@ describe('a pairing code', () => {
   });
 
   test('reads the letters O, I and L as digits', () => {
-    expect(normalizePairingCode('oO–iI lL')).toBe('001111');
+    expect(normalisePairingCode('oO–iI lL')).toBe('001111');
   });
 
   test('works once, under simultaneous use', async () => {

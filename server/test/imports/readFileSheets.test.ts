@@ -93,7 +93,7 @@ describe('workbooks', () => {
     await expect(readFile(archive)).rejects.toThrow('64 MB once unpacked');
   });
 
-  test('refuses a small workbook with a far-off cell', async () => {
+  test('refuses a small workbook with a cell in its last column', async () => {
     const workbook = await alterWorkbook('r="C3"', 'r="XFD3"');
     await expect(readFile(workbook)).rejects.toThrow('too many columns');
   });

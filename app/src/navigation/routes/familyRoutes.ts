@@ -2,7 +2,7 @@ import { PAIRING_PAGE_PATH } from '@bank/domain/protocol/pairings';
 import type { RouteDefinitions } from '../RouteDefinition';
 
 export type FamilyParams = {
-  GrownUps: undefined;
+  Members: undefined;
   Invite: undefined;
   MemberName: undefined;
   Devices: undefined;
@@ -13,29 +13,29 @@ export type FamilyParams = {
   Jobs: undefined;
   AddJob: undefined;
   EditJob: { jobId: string };
-  Ask: undefined;
-  AskForm: { kind: 'SPEND' | 'SAVE' | 'GOAL' };
+  RequestMenu: undefined;
+  RequestForm: { kind: 'SPEND' | 'SAVE' | 'GOAL' };
   ChildJobs: undefined;
 };
 
 export const familyRoutes: RouteDefinitions<FamilyParams> = {
-  GrownUps: {
+  Members: {
     path: 'grown-ups',
     title: 'Grown-ups',
     audiences: ['parent'],
-    load: async () => (await import('../../screens/grown-ups/GrownUpsScreen')).GrownUpsScreen,
+    load: async () => (await import('../../screens/members/MembersScreen')).MembersScreen,
   },
   Invite: {
     path: 'grown-ups/invite',
     title: 'Invite a grown-up',
     audiences: ['parent'],
-    load: async () => (await import('../../screens/grown-ups/InviteScreen')).InviteScreen,
+    load: async () => (await import('../../screens/members/InviteScreen')).InviteScreen,
   },
   MemberName: {
     path: 'grown-ups/name',
     title: 'Your name',
     audiences: ['parent'],
-    load: async () => (await import('../../screens/grown-ups/MemberNameScreen')).MemberNameScreen,
+    load: async () => (await import('../../screens/members/MemberNameScreen')).MemberNameScreen,
   },
   Devices: {
     path: 'signed-in-devices',
@@ -86,17 +86,17 @@ export const familyRoutes: RouteDefinitions<FamilyParams> = {
     audiences: ['parent'],
     load: async () => (await import('../../screens/jobs/EditJobScreen')).EditJobScreen,
   },
-  Ask: {
+  RequestMenu: {
     path: 'ask',
     title: 'Ask a grown-up',
     audiences: ['child'],
-    load: async () => (await import('../../screens/requests/AskScreen')).AskScreen,
+    load: async () => (await import('../../screens/requests/RequestMenuScreen')).RequestMenuScreen,
   },
-  AskForm: {
+  RequestForm: {
     path: 'ask/:kind',
     title: 'Ask a grown-up',
     audiences: ['child'],
-    load: async () => (await import('../../screens/requests/AskFormScreen')).AskFormScreen,
+    load: async () => (await import('../../screens/requests/RequestFormScreen')).RequestFormScreen,
   },
   ChildJobs: {
     path: 'my-jobs',

@@ -22,7 +22,7 @@ interface ChildFormProps {
   childId: string;
   initialFields: ChildFields;
   createEdit: (fields: ChildFields, initialFields: ChildFields) => Edit;
-  onDelete?: (skipGuard: () => void) => void;
+  onDelete?: (disableDiscardGuard: () => void) => void;
 }
 
 export function ChildForm({ title, childId, initialFields, createEdit, onDelete }: ChildFormProps) {
@@ -41,7 +41,7 @@ export function ChildForm({ title, childId, initialFields, createEdit, onDelete 
     },
   });
   const colour = useStore(form.store, (state) => state.values.colour);
-  const skipGuard = useDiscardGuard(form);
+  const disableDiscardGuard = useDiscardGuard(form);
 
   function validateName({ value }: { value: string }) {
     if (isChildNameTaken(bank, value, childId)) return 'Another child already has this name';
@@ -76,7 +76,7 @@ export function ChildForm({ title, childId, initialFields, createEdit, onDelete 
               variant="danger"
               icon={mdiDeleteOutline}
               label="Delete child"
-              onPress={() => onDelete(skipGuard)}
+              onPress={() => onDelete(disableDiscardGuard)}
             />
           )}
         </Screen>

@@ -17,7 +17,7 @@ export function EditChildScreen({ navigation, route }: ScreenProps<'EditChild'>)
   }
   const { id, name, colour } = child;
 
-  async function confirmAndDelete(skipGuard: () => void) {
+  async function confirmAndDelete(disableDiscardGuard: () => void) {
     const isConfirmed = await confirm({
       title: `Delete ${name}?`,
       message:
@@ -29,7 +29,7 @@ export function EditChildScreen({ navigation, route }: ScreenProps<'EditChild'>)
     const result = await submitEdit({ table: 'children', row: { id, deleted: true } });
     showSnackbar({ message: result.ok ? 'Child deleted' : result.message });
     if (result.ok) {
-      skipGuard();
+      disableDiscardGuard();
       navigation.popToTop();
     }
   }
@@ -43,7 +43,7 @@ export function EditChildScreen({ navigation, route }: ScreenProps<'EditChild'>)
         table: 'children',
         row: { id, ...pickChangedFields(initialFields, fields) },
       })}
-      onDelete={(skipGuard) => void confirmAndDelete(skipGuard)}
+      onDelete={(disableDiscardGuard) => void confirmAndDelete(disableDiscardGuard)}
     />
   );
 }

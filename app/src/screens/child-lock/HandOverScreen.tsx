@@ -12,7 +12,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Plant } from '../../ui/Plant';
 import { Screen } from '../../ui/Screen';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { ChildScope } from '../child-view/ChildScope';
+import { ChildScope } from '../child/ChildScope';
 import { NewPinPad } from './NewPinPad';
 
 export function HandOverScreen({ route }: ScreenProps<'HandOver'>) {

@@ -24,7 +24,7 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>) {
   const [error, setError] = useState<string>();
   const [isChecking, setIsChecking] = useState(false);
   const remainingSeconds = useRemainingSeconds(retryAtMs);
-  // A try counts as a failure until it is checked, so a correct PIN also sets `retryAtMs` briefly.
+  // An attempt counts as a failure until it is checked, so a correct PIN sets `retryAtMs` briefly.
   const isThrottled = remainingSeconds > 0 && !isChecking;
   useAnnouncement(isThrottled ? THROTTLED_TITLE : undefined);
   if (!isLocked) return <NotFoundScreen message="This device has no PIN." />;

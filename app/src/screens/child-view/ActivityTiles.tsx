@@ -46,7 +46,11 @@ export function ActivityTiles({ childId, isSimpleMode = false }: ActivityTilesPr
         </>
       )}
       <ActivityTile icon={mdiBroom} label="Jobs" onPress={() => navigate('ChildJobs')} />
-      <ActivityTile icon={mdiHandFrontRightOutline} label="Ask" onPress={() => navigate('Ask')} />
+      <ActivityTile
+        icon={mdiHandFrontRightOutline}
+        label="Ask"
+        onPress={() => navigate('RequestMenu')}
+      />
     </View>
   );
 }

@@ -51,7 +51,7 @@ export function GoalForm({ childId, goal }: { childId: string; goal?: Goal }) {
       else showSaveError(formApi, result);
     },
   });
-  const skipGuard = useDiscardGuard(form);
+  const disableDiscardGuard = useDiscardGuard(form);
 
   async function deleteGoal({ id, name }: Goal) {
     const isConfirmed = await confirm({
@@ -66,7 +66,7 @@ export function GoalForm({ childId, goal }: { childId: string; goal?: Goal }) {
       showSaveError(form, result);
       return;
     }
-    skipGuard();
+    disableDiscardGuard();
     navigation.goBack();
   }
 

@@ -1,7 +1,7 @@
 import type { ScreenProps } from '../../navigation/ScreenProps';
 import { useBank } from '../../state/bankHooks';
 import { NotFoundScreen } from '../../ui/NotFoundScreen';
-import { ChildScope } from '../child-view/ChildScope';
+import { ChildScope } from '../child/ChildScope';
 import { GoalForm } from './GoalForm';
 
 export function GoalFormScreen({ route }: ScreenProps<'GoalForm'>) {

@@ -10,7 +10,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Grid } from '../../ui/Grid';
 import { LeafCard } from '../../ui/LeafCard';
 import { Screen } from '../../ui/Screen';
-import { ChildScope } from '../child-view/ChildScope';
+import { ChildScope } from '../child/ChildScope';
 import { BoughtGoals } from './BoughtGoals';
 import { GoalCelebration } from './GoalCelebration';
 import { GoalControls } from './GoalControls';
@@ -40,7 +40,7 @@ function Goals({ child }: { child: Child }) {
     <Button
       icon={mdiPlus}
       label="Ask for a new goal"
-      onPress={() => navigation.navigate('AskForm', { kind: 'GOAL' })}
+      onPress={() => navigation.navigate('RequestForm', { kind: 'GOAL' })}
     />
   );
 

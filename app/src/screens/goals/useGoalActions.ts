@@ -1,8 +1,8 @@
 import { listOpenGoals } from '@bank/domain/bank/queries';
 import type { Edit } from '@bank/domain/changes/createChange';
 import type { Goal } from '@bank/domain/goals/goal';
+import { createReorderEdits, createPurchaseUndoEdits } from '@bank/domain/goals/goalEdits';
 import { getAmountMills } from '@bank/domain/money/mills';
-import { createMoveEdits, createPurchaseUndoEdits } from '@bank/domain/simulator/goalEdits';
 import { useRef, useState } from 'react';
 import { useBank, useToday } from '../../state/bankHooks';
 import { useClock, useCreateId } from '../../state/deviceHooks';
@@ -53,7 +53,7 @@ export function useGoalActions(childId: string) {
   }
 
   async function reorderGoal(goal: Goal, toIndex: number) {
-    await submitEdits(createMoveEdits(listOpenGoals(bank, childId), goal, toIndex));
+    await submitEdits(createReorderEdits(listOpenGoals(bank, childId), goal, toIndex));
   }
 
   return { errorMessage, reorderGoal, recordPurchase };

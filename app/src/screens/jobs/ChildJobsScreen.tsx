@@ -6,7 +6,7 @@ import { useViewedChildId } from '../../state/childLockHooks';
 import { EmptyState } from '../../ui/EmptyState';
 import { Grid } from '../../ui/Grid';
 import { Screen } from '../../ui/Screen';
-import { ChildScope } from '../child-view/ChildScope';
+import { ChildScope } from '../child/ChildScope';
 import { RefusedRequests } from '../requests/RefusedRequests';
 import { ChildJobCard } from './ChildJobCard';
 

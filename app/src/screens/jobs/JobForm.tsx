@@ -56,7 +56,7 @@ export function JobForm({ initialJob }: { initialJob?: Job }) {
       if (navigation.isFocused()) navigation.goBack();
     },
   });
-  const skipGuard = useDiscardGuard(form);
+  const disableDiscardGuard = useDiscardGuard(form);
 
   async function confirmAndDelete() {
     const isConfirmed = await confirm({
@@ -68,7 +68,7 @@ export function JobForm({ initialJob }: { initialJob?: Job }) {
     if (!isConfirmed) return;
     const result = await submitEdit({ table: 'jobs', row: { id, deleted: true } });
     if (!result.ok) return setErrorMessage(result.message);
-    skipGuard();
+    disableDiscardGuard();
     navigation.goBack();
   }
 

@@ -4,7 +4,7 @@ import { usePairing } from '../../state/pairingHooks';
 import { Button } from '../../ui/Button';
 import { QueryNotice } from '../../ui/QueryNotice';
 import { Screen } from '../../ui/Screen';
-import { ChildScope } from '../child-view/ChildScope';
+import { ChildScope } from '../child/ChildScope';
 import { PairingInstructions } from './PairingInstructions';
 
 export function PairingCodeScreen({ navigation, route }: ScreenProps<'PairingCode'>) {

@@ -1,6 +1,6 @@
 import {
   formatPairingCode,
-  normalizePairingCode,
+  normalisePairingCode,
   PAIRING_CODE_LENGTH,
 } from '@bank/domain/protocol/pairings';
 import { useEffect, useState } from 'react';
@@ -22,7 +22,7 @@ async function readLinkedCode(): Promise<string> {
 }
 
 function validateCode({ value }: { value: string }) {
-  if (normalizePairingCode(value).length === PAIRING_CODE_LENGTH) return undefined;
+  if (normalisePairingCode(value).length === PAIRING_CODE_LENGTH) return undefined;
   return `The code has ${PAIRING_CODE_LENGTH} letters and numbers`;
 }
 
@@ -34,7 +34,7 @@ export function PairingForm({ title, isOpenedByLink }: { title: string; isOpened
     defaultValues: { code: '' },
     async onSubmit({ value }) {
       setErrorMessage(undefined);
-      const result = await signInWithPairingCode(normalizePairingCode(value.code));
+      const result = await signInWithPairingCode(normalisePairingCode(value.code));
       if (!result.ok) setErrorMessage(result.message);
     },
   });

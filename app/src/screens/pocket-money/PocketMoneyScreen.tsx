@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/ScreenProps';
 import { useBank } from '../../state/bankHooks';
 import { getDayError, getSchemaError } from '../../ui/form/validators';
 import { Screen } from '../../ui/Screen';
-import { ChildScope } from '../child-view/ChildScope';
+import { ChildScope } from '../child/ChildScope';
 import { PaydayPreview } from './PaydayPreview';
 import { PaymentSplit } from './PaymentSplit';
 import { ScheduleStatusCard } from './ScheduleStatusCard';

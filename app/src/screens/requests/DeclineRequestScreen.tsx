@@ -13,7 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { RequestSummary } from './RequestSummary';
 
 const JOB_REPLIES = ['Not finished yet', 'Someone else did it'];
-const ASK_REPLIES = ["Let's talk about it", 'Save a bit more first', 'Ask again next week'];
+const OTHER_REPLIES = ["Let's talk about it", 'Save a bit more first', 'Ask again next week'];
 
 export function DeclineRequestScreen({ navigation, route }: ScreenProps<'DeclineRequest'>) {
   const { requestId } = route.params;
@@ -37,7 +37,7 @@ export function DeclineRequestScreen({ navigation, route }: ScreenProps<'Decline
     return <NotFoundScreen message="This request is no longer in your bank." />;
   }
 
-  const suggestions = request.kind === 'JOB' ? JOB_REPLIES : ASK_REPLIES;
+  const suggestions = request.kind === 'JOB' ? JOB_REPLIES : OTHER_REPLIES;
   return (
     <form.AppForm>
       <Screen

@@ -25,7 +25,7 @@ export function SettingsLinks() {
           icon={mdiAccountMultipleOutline}
           title="Grown-ups"
           description="Run the bank with someone else"
-          onPress={() => navigation.navigate('GrownUps')}
+          onPress={() => navigation.navigate('Members')}
         />
         <ListRow
           icon={mdiDevices}

@@ -11,7 +11,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { LeafCard } from '../../ui/LeafCard';
 import { Screen } from '../../ui/Screen';
 import { SegmentedChoice } from '../../ui/SegmentedChoice';
-import { ChildScope } from '../child-view/ChildScope';
+import { ChildScope } from '../child/ChildScope';
 import { RecentInterest } from './RecentInterest';
 import { StorySummary } from './StorySummary';
 

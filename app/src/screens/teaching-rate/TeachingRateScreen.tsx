@@ -8,7 +8,7 @@ import { Chips } from '../../ui/Chips';
 import { FieldFrame } from '../../ui/FieldFrame';
 import { MonthSelector } from '../../ui/MonthSelector';
 import { Screen } from '../../ui/Screen';
-import { ChildScope } from '../child-view/ChildScope';
+import { ChildScope } from '../child/ChildScope';
 import { TeachingCostCard } from './TeachingCostCard';
 import { useTeachingForm } from './useTeachingForm';
 

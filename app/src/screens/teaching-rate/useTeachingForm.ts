@@ -47,7 +47,7 @@ export function useTeachingForm(child: Child) {
       setErrorMessage(result.message);
       return;
     }
-    skipGuard();
+    disableDiscardGuard();
     navigation.goBack();
   }
 
@@ -55,7 +55,7 @@ export function useTeachingForm(child: Child) {
     defaultValues,
     onSubmit: ({ value }) => saveTeaching(parseTeaching(value)),
   });
-  const skipGuard = useDiscardGuard(form);
+  const disableDiscardGuard = useDiscardGuard(form);
   const values = useStore(form.store, (state) => state.values);
   const isValid = !validateRate({ value: values.rate }) && !validateCap({ value: values.cap });
 

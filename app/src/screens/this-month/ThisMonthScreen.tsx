@@ -10,7 +10,7 @@ import { useFormat } from '../../ui/FormatContext';
 import { formatCount } from '../../ui/formatCount';
 import { LeafCard } from '../../ui/LeafCard';
 import { Screen } from '../../ui/Screen';
-import { ChildScope } from '../child-view/ChildScope';
+import { ChildScope } from '../child/ChildScope';
 import { AccountForecast } from './AccountForecast';
 import { StreakCard } from './StreakCard';
 import { useMonthForecast } from './useMonthForecast';

@@ -28,7 +28,7 @@ export function GuessQuestion({
   onChange,
 }: GuessQuestionProps) {
   const { formatMoney } = useFormat();
-  const startAmount = formatMoney(whatIf.curves.jar[0] ?? 0);
+  const startAmount = formatMoney(whatIf.curves.withoutInterest[0] ?? 0);
   const weeklyAmount = formatMoney(scenario.weeklyMills ?? baseline.averageWeeklyMills);
   const capMills = scenario.keepsCap ? baseline.capMills : null;
   const capText = capMills === null ? '' : `, up to ${formatMoney(capMills)} each month`;

@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/IconButton';
 import { LeafCard } from '../../ui/LeafCard';
 import { Screen } from '../../ui/Screen';
 import { useFontScale } from '../../ui/useFontScale';
-import { ChildScope } from '../child-view/ChildScope';
+import { ChildScope } from '../child/ChildScope';
 import { GuessQuestion } from './GuessQuestion';
 import { GuessResult } from './GuessResult';
 import { ScenarioSliders } from './ScenarioSliders';

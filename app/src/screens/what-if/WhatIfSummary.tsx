@@ -15,12 +15,12 @@ interface WhatIfSummaryProps {
 }
 
 function describeOutcome({ finalMills }: WhatIf, monthCount: number, { formatMoney }: Format) {
-  const { withInterest, jar, lateStart } = finalMills;
+  const { withInterest, withoutInterest, lateStart } = finalMills;
   if (withInterest === 0) return 'Nothing grows from nothing. Try saving a little each week.';
   const period = formatMonthCount(monthCount);
   const gain =
-    withInterest > jar
-      ? `After ${period}, you have ${formatMoney(withInterest - jar)} more than in a jar.`
+    withInterest > withoutInterest
+      ? `After ${period}, you have ${formatMoney(withInterest - withoutInterest)} more than in a jar.`
       : `After ${period}, you have no more than in a jar.`;
   if (withInterest === lateStart) return gain;
   return `${gain} Start a year later, and you miss ${formatMoney(withInterest - lateStart)}.`;
@@ -51,7 +51,7 @@ export function WhatIfSummary({ baseline, scenario, whatIf }: WhatIfSummaryProps
           Once interest reaches its monthly limit, the line stops bending upwards.
         </AppText>
       )}
-      {whatIf.reachesCeiling && (
+      {whatIf.reachesBalanceLimit && (
         <AppText variant="child">
           Your account is full at {format.formatMoney(LIMITS.balanceMills)}, so interest stops
           there.

@@ -30,7 +30,7 @@ export function useWhatIf(childId: string, startsWithGuess: boolean) {
     scenario,
     whatIf,
     guessStage,
-    guessMills: guessMills ?? whatIf.finalMills.jar,
+    guessMills: guessMills ?? whatIf.finalMills.withoutInterest,
     setScenario,
     setGuessMills,
     startGuess,

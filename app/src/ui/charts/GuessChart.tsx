@@ -17,12 +17,12 @@ interface GuessChartProps {
   onTouchAmount: (mills: number) => void;
 }
 
-/** Shows only the jar and the guess. Neither its axis nor its text depends on the answer. */
+/** Shows the curve without interest and the guess. Its axis and text do not depend on the answer. */
 export function GuessChart({ whatIf, guessMills, onTouchAmount }: GuessChartProps) {
   const { colors } = useAppTheme();
   const { days, finalMills } = whatIf;
-  const { jar } = useWhatIfSeries(whatIf);
-  const series = [jar];
+  const { withoutInterest } = useWhatIfSeries(whatIf);
+  const series = [withoutInterest];
   const [index, setIndex] = useSelectedIndex(days);
 
   return (
@@ -32,20 +32,20 @@ export function GuessChart({ whatIf, guessMills, onTouchAmount }: GuessChartProp
         label="Chart of a jar with no interest"
         days={days}
         series={series}
-        maxMills={Math.max(2 * finalMills.jar, guessMills)}
+        maxMills={Math.max(2 * finalMills.withoutInterest, guessMills)}
         selectedIndex={index}
         onSelect={setIndex}
         onTouchAmount={onTouchAmount}
       >
         {(layout) => (
           <>
-            <Path d={layout.getAreaPath(jar.values)} fill={colors.primaryContainer} />
+            <Path d={layout.getAreaPath(withoutInterest.values)} fill={colors.primaryContainer} />
             <SeriesLine
-              path={layout.getLinePath(jar.values)}
-              colour={jar.colour}
-              pattern={jar.pattern}
+              path={layout.getLinePath(withoutInterest.values)}
+              colour={withoutInterest.colour}
+              pattern={withoutInterest.pattern}
             />
-            <ChartCursor layout={layout} index={index} mills={jar.values[index] ?? 0} />
+            <ChartCursor layout={layout} index={index} mills={withoutInterest.values[index] ?? 0} />
             <GuessMarker layout={layout} mills={guessMills} />
           </>
         )}

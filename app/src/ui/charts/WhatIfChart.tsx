@@ -23,7 +23,7 @@ export function WhatIfChart({ whatIf, guessMills }: { whatIf: WhatIf; guessMills
   const series = Object.values(useWhatIfSeries(whatIf));
   const [index, setIndex] = useSelectedIndex(days);
   const balanceMills = curves.withInterest[index] ?? 0;
-  const gainMills = balanceMills - (curves.jar[index] ?? 0);
+  const gainMills = balanceMills - (curves.withoutInterest[index] ?? 0);
   const caption = index === 0 ? 'Today' : `End of ${formatMonth(getMonth(days[index] ?? ''))}`;
 
   return (
@@ -36,15 +36,19 @@ export function WhatIfChart({ whatIf, guessMills }: { whatIf: WhatIf; guessMills
         label="Chart of my Savings in the future"
         days={days}
         series={series}
-        maxMills={Math.max(...curves.withInterest, whatIf.finalMills.jar, guessMills ?? 0)}
+        maxMills={Math.max(
+          ...curves.withInterest,
+          whatIf.finalMills.withoutInterest,
+          guessMills ?? 0,
+        )}
         selectedIndex={index}
         onSelect={setIndex}
       >
         {(layout) => (
           <>
-            <Path d={layout.getAreaPath(curves.jar)} fill={colors.primaryContainer} />
+            <Path d={layout.getAreaPath(curves.withoutInterest)} fill={colors.primaryContainer} />
             <Path
-              d={layout.getAreaPath(curves.withInterest, curves.jar)}
+              d={layout.getAreaPath(curves.withInterest, curves.withoutInterest)}
               fill={colors.sun}
               fillOpacity={INTEREST_AREA_OPACITY}
             />

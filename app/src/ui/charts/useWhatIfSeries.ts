@@ -19,11 +19,11 @@ export function useWhatIfSeries({
       pattern: 'dotted',
       values: curves.lateStart,
     },
-    jar: {
+    withoutInterest: {
       name: 'In a jar, no interest',
       colour: colors.onSurfaceVariant,
       pattern: 'dashed',
-      values: curves.jar,
+      values: curves.withoutInterest,
     },
   };
 }

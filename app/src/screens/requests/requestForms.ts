@@ -1,11 +1,11 @@
 import { noteSchema } from '@bank/domain/bank/text';
 import { goalSchema } from '@bank/domain/goals/goal';
 
-export const ASK_KINDS = ['SPEND', 'SAVE', 'GOAL'] as const;
+export const REQUEST_FORM_KINDS = ['SPEND', 'SAVE', 'GOAL'] as const;
 
-export type AskKind = (typeof ASK_KINDS)[number];
+export type RequestFormKind = (typeof REQUEST_FORM_KINDS)[number];
 
-export const ASK_FORMS = {
+export const REQUEST_FORMS = {
   SPEND: {
     title: 'Spend some money',
     amountLabel: 'How much?',
@@ -17,4 +17,4 @@ export const ASK_FORMS = {
     amountLabel: 'What does it cost?',
     note: { label: 'What is it?', schema: goalSchema.shape.name },
   },
-} satisfies Record<AskKind, object>;
+} satisfies Record<RequestFormKind, object>;

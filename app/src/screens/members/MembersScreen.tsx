@@ -10,7 +10,7 @@ import { LeaveButton } from './LeaveButton';
 import { MemberRow } from './MemberRow';
 import { SentInvitations } from './SentInvitations';
 
-export function GrownUpsScreen({ navigation }: ScreenProps<'GrownUps'>) {
+export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
   const members = useBank().members.listLive().sort(compareByCreation);
   const isOwner = useActor().role === 'OWNER';
   const inviteButton = (

@@ -17,15 +17,15 @@ import { Screen } from '../../ui/Screen';
 import { useSnackbar } from '../../ui/SnackbarProvider';
 import { EmojiChoice } from '../goals/EmojiChoice';
 import { WithdrawalImpact } from '../goals/WithdrawalImpact';
-import { ASK_FORMS, type AskKind } from './askForms';
+import { REQUEST_FORMS, type RequestFormKind } from './requestForms';
 
-interface AskFormProps {
+interface RequestFormProps {
   childId: string;
-  kind: AskKind;
+  kind: RequestFormKind;
 }
 
-export function AskForm({ childId, kind }: AskFormProps) {
-  const { title, amountLabel, note } = ASK_FORMS[kind];
+export function RequestForm({ childId, kind }: RequestFormProps) {
+  const { title, amountLabel, note } = REQUEST_FORMS[kind];
   const navigation = useNavigation();
   const scale = getFamilyScale(useBank());
   const amountInput = useAmountInput(scale);
@@ -76,7 +76,7 @@ export function AskForm({ childId, kind }: AskFormProps) {
   );
 }
 
-function BalanceNotices({ childId, kind, mills }: AskFormProps & { mills: Mills | null }) {
+function BalanceNotices({ childId, kind, mills }: RequestFormProps & { mills: Mills | null }) {
   const { account } = getChildLedger(useBank(), childId, 'EVERYDAY');
   const today = useToday();
   const { formatMoney } = useFormat();
