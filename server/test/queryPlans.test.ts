@@ -37,3 +37,21 @@ test("the reads for a new entry do not scan the family's history", async () => {
   expect(scannedCount).toBeGreaterThan(0);
   expect(scannedCount).toBeLessThan(20);
 });
+
+test("an old date in a batch loads only that child's history", async () => {
+  const client = await server.createFamily();
+  const { savingsAccountId: avaAccountId } = await client.addChild('Ava');
+  const { savingsAccountId: benAccountId } = await client.addChild('Ben');
+  await pushChanges(client, buildLodgement(avaAccountId, 1), buildLodgement(benAccountId, 1));
+  const changes = [
+    buildLodgement(avaAccountId, 1, { date: '2020-01-01' }),
+    buildLodgement(benAccountId, 1, { date: '2024-06-15' }),
+  ];
+
+  const { transactions } = await withFamilyLock(server.context, client.id, async (family) => {
+    const bank = await family.loadBank(getDirectScope(changes));
+    return family.loadBank(getDependentScope(bank, changes, server.clock.now().getTime()), bank);
+  });
+
+  expect(transactions.listAll()).toMatchObject([{ accountId: avaAccountId }]);
+});

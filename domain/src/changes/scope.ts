@@ -3,7 +3,7 @@ import { daySchema, idSchema } from '../bank/fields';
 import { findFamily, getFamilyToday } from '../bank/queries';
 import type { TableName } from '../bank/tables';
 import { addDays, type Day } from '../calendar/day';
-import { getFirstDay, getMonth } from '../calendar/month';
+import { getFirstDay, getMonth, type Month } from '../calendar/month';
 import type { AccountsCommand } from '../interest/interestCommand';
 import { getJobPaymentId } from '../jobs/job';
 import { LIMITS } from '../limits';
@@ -12,6 +12,12 @@ import type { Change } from './change';
 /** Every operation needs all rows of these small tables, deleted ones included. */
 export const RESIDENT_TABLES = ['families', 'children', 'accounts'] as const;
 
+/** For these accounts: live transactions after `afterDay`, and live runs from its month on. */
+export interface LedgerScope {
+  accountIds: string[];
+  afterDay: Day;
+}
+
 /** The rows, beyond RESIDENT_TABLES, that the server loads so that a rule sees all it reads. */
 export interface BankScope {
   /** Rows by id, deleted or not. */
@@ -19,15 +25,14 @@ export interface BankScope {
   /** Tables of which every live row is needed. */
   liveTables: TableName[];
   waitingRequests: boolean;
-  /** For these accounts: live transactions after `afterDay`, and live runs from its month on. */
-  ledgers: { accountIds: string[]; afterDay: Day } | null;
+  ledgers: LedgerScope[];
 }
 
 export const EMPTY_SCOPE: BankScope = {
   ids: {},
   liveTables: [],
   waitingRequests: false,
-  ledgers: null,
+  ledgers: [],
 };
 
 /** As `afterDay`, selects an account's whole history. */
@@ -53,7 +58,7 @@ export function getDirectScope(changes: readonly Change[]): BankScope {
   const ids: BankScope['ids'] = {};
   for (const { table, row } of changes) (ids[table] ??= []).push(row.id);
   const liveTables = [...new Set(changes.flatMap(listLiveTables))];
-  return { ids, liveTables, waitingRequests: 'requests' in ids, ledgers: null };
+  return { ids, liveTables, waitingRequests: 'requests' in ids, ledgers: [] };
 }
 
 /** Lists the values of `field` in a change and in the stored row that it addresses. */
@@ -107,6 +112,25 @@ function listDependentIds(bank: Bank, changes: readonly Change[]): BankScope['id
   return ids;
 }
 
+/** One scope for each affected child, so that an old date loads only that child's history. */
+function listLedgerScopes(bank: Bank, changes: readonly Change[], today: Day): LedgerScope[] {
+  const effects = changes.map((change) => ({
+    childIds: listAffectedChildIds(bank, change),
+    days: listAffectedDays(bank, change),
+  }));
+  const accounts = bank.accounts.listLive();
+
+  return [...new Set(effects.flatMap(({ childIds }) => childIds))].map((childId) => {
+    // An edit of a row that the same batch creates names no child, so its days apply to all.
+    const afterDay = effects
+      .filter(({ childIds }) => childIds.length === 0 || childIds.includes(childId))
+      .flatMap(({ days }) => days)
+      .reduce((earliest, day) => (day < earliest ? day : earliest), today);
+    const accountIds = accounts.filter((account) => account.childId === childId).map(({ id }) => id);
+    return { accountIds, afterDay };
+  });
+}
+
 /** The second load: what depends on the stored rows in `bank`, which holds the direct scope. */
 export function getDependentScope(
   bank: Bank,
@@ -114,38 +138,33 @@ export function getDependentScope(
   nowMs: number,
 ): BankScope {
   if (!findFamily(bank)) return EMPTY_SCOPE;
-  const childIds = new Set(changes.flatMap((change) => listAffectedChildIds(bank, change)));
-  const accountIds = [...bank.ledgers.values()]
-    .filter(({ account }) => childIds.has(account.childId))
-    .map(({ account }) => account.id);
-
   // A change of time zone in the same batch can move "today" back by up to two days.
   const movesZone = changes.some(({ row }) => 'timeZone' in row);
   const today = addDays(getFamilyToday(bank, nowMs), movesZone ? -2 : 0);
-  const days = changes.flatMap((change) => listAffectedDays(bank, change));
-  const afterDay = days.reduce((earliest, day) => (day < earliest ? day : earliest), today);
-
-  const ledgers = accountIds.length > 0 ? { accountIds, afterDay } : null;
+  const ledgers = listLedgerScopes(bank, changes, today);
   return { ...EMPTY_SCOPE, ids: listDependentIds(bank, changes), ledgers };
+}
+
+function getDayBeforeMonth(month: Month): Day {
+  return addDays(getFirstDay(month), -1);
 }
 
 /** The scope of RUN, CATCH_UP and RECALCULATE. It includes the schedules to settle beforehand. */
 export function getInterestScope({ type, accountIds, month }: AccountsCommand): BankScope {
-  const afterDay = type === 'CATCH_UP' ? BEFORE_ALL_DAYS : addDays(getFirstDay(month), -1);
+  const afterDay = type === 'CATCH_UP' ? BEFORE_ALL_DAYS : getDayBeforeMonth(month);
   return {
     ...EMPTY_SCOPE,
     liveTables: ['schedules'],
-    ledgers: { accountIds: [...accountIds], afterDay },
+    ledgers: [{ accountIds: [...accountIds], afterDay }],
   };
 }
 
 /** The second load of a correction: like `getDependentScope`, widened to whole months. */
 export function getCorrectionScope(bank: Bank, change: Change, nowMs: number): BankScope {
   const scope = getDependentScope(bank, [change], nowMs);
-  if (!scope.ledgers) return scope;
-  const { accountIds, afterDay } = scope.ledgers;
-  return {
-    ...getInterestScope({ type: 'RECALCULATE', accountIds, month: getMonth(afterDay) }),
-    ids: scope.ids,
-  };
+  const ledgers = scope.ledgers.map(({ accountIds, afterDay }) => ({
+    accountIds,
+    afterDay: getDayBeforeMonth(getMonth(afterDay)),
+  }));
+  return { ...scope, liveTables: ['schedules'], ledgers };
 }

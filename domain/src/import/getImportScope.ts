@@ -20,6 +20,6 @@ export function getImportScope(
   return {
     ...EMPTY_SCOPE,
     liveTables: ['schedules', 'imports'],
-    ledgers: { accountIds: accounts.map(({ id }) => id), afterDay },
+    ledgers: [{ accountIds: accounts.map(({ id }) => id), afterDay }],
   };
 }

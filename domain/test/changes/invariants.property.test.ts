@@ -99,10 +99,11 @@ describe('a bank loaded by scope decides like the whole bank', () => {
     if (RESIDENT_TABLES.includes(table) || ids[table]?.includes(row.id)) return true;
     if (row.deleted) return false;
     if (liveTables.includes(table) || (waitingRequests && row.status === 'WAITING')) return true;
-    if (!ledgers?.accountIds.includes(row.accountId)) return false;
+    const ledger = ledgers.find(({ accountIds }) => accountIds.includes(row.accountId));
+    if (!ledger) return false;
     return table === 'transactions'
-      ? row.date > ledgers.afterDay
-      : row.month >= ledgers.afterDay.slice(0, 7);
+      ? row.date > ledger.afterDay
+      : row.month >= ledger.afterDay.slice(0, 7);
   }
 
   function loadScopes(wholeBank, changes, getSecondScope) {

@@ -1,7 +1,7 @@
 import { type Bank, EMPTY_BANK, putRows } from '@bank/domain/bank/bank';
 import { TABLE_NAMES } from '@bank/domain/bank/tables';
 import { getMonth } from '@bank/domain/calendar/month';
-import { type BankScope, RESIDENT_TABLES } from '@bank/domain/changes/scope';
+import { type BankScope, type LedgerScope, RESIDENT_TABLES } from '@bank/domain/changes/scope';
 import type { Db } from '../database/Tables';
 import { type RowSelection, selectRows } from './selectRows';
 
@@ -13,7 +13,7 @@ const RESIDENT_SELECTIONS: RowSelection[] = RESIDENT_TABLES.map((table) => ({
 function listLedgerSelections({
   accountIds,
   afterDay,
-}: NonNullable<BankScope['ledgers']>): RowSelection[] {
+}: LedgerScope): RowSelection[] {
   return [
     {
       table: 'transactions',
@@ -31,7 +31,7 @@ function listLedgerSelections({
 }
 
 function listScopeSelections(scope: BankScope): RowSelection[] {
-  const selections = scope.ledgers ? listLedgerSelections(scope.ledgers) : [];
+  const selections = scope.ledgers.flatMap(listLedgerSelections);
   for (const table of TABLE_NAMES) {
     const ids = scope.ids[table];
     if (ids) selections.push({ table, isIndexed: true, where: (bind) => `id = any(${bind(ids)})` });

@@ -16,7 +16,7 @@ import {
 } from '@bank/domain/protocol/imports';
 import type { Sheet } from '@bank/domain/import/sheet';
 import { v7 as createId } from 'uuid';
-import { selectRows } from '../bank/selectRows';
+import { type RowSelection, selectRows } from '../bank/selectRows';
 import { type LockedFamily, withMemberLock } from '../bank/withFamilyLock';
 import type { Api } from '../http/Api';
 import { RefusalError } from '../http/HttpError';
@@ -32,16 +32,14 @@ const FILE_LIMIT = { maxBytes: IMPORT_LIMITS.fileBytes, message: IMPORT_LIMIT_ME
 async function loadImportBank(family: LockedFamily, scope: BankScope, base: Bank): Promise<Bank> {
   const bank = await family.loadBank(scope, base);
   const importIds = bank.imports.listLive().map(({ id }) => id);
-  if (importIds.length === 0 || !scope.ledgers) return bank;
-  const { accountIds, afterDay } = scope.ledgers;
-  const importedRows = await selectRows(family.db, family.familyId, [
-    {
+  if (importIds.length === 0) return bank;
+  const selections = scope.ledgers.map<RowSelection>(({ accountIds, afterDay }) => ({
       table: 'transactions',
       where: (bind) => `
         account_id = any(${bind(accountIds)}) and import_id = any(${bind(importIds)})
         and (deleted or date <= ${bind(afterDay)})`,
-    },
-  ]);
+  }));
+  const importedRows = await selectRows(family.db, family.familyId, selections);
   return { ...putRows(bank, importedRows), rowCount: bank.rowCount };
 }
 

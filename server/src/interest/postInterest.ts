@@ -1,7 +1,7 @@
 import type { Bank } from '@bank/domain/bank/bank';
 import type { Change } from '@bank/domain/changes/change';
 import { isRefusal, type Refusal, refuse } from '@bank/domain/changes/refusal';
-import { getCorrectionScope, getDirectScope, getInterestScope } from '@bank/domain/changes/scope';
+import { EMPTY_SCOPE, getCorrectionScope, getDirectScope, getInterestScope } from '@bank/domain/changes/scope';
 import type { ChangeContext } from '@bank/domain/changes/tableRule';
 import { decideInterestCommand } from '@bank/domain/interest/decideInterestCommand';
 import type { AccountsCommand, InterestCommand } from '@bank/domain/interest/interestCommand';
@@ -34,9 +34,11 @@ async function postEachAccount(
 ): Promise<InterestResult> {
   const runs: InterestRun[] = [];
   const calculatedAccountIds: string[] = [];
+  // Posting to one account changes no row that another account's calculation reads.
+  const residentBank = await family.loadBank(EMPTY_SCOPE);
   for (const accountId of new Set(command.accountIds)) {
     const accountCommand = { ...command, accountIds: [accountId] };
-    const bank = await family.loadBank(getInterestScope(accountCommand));
+    const bank = await family.loadBank(getInterestScope(accountCommand), residentBank);
     const result = await decideAndWrite(family, bank, accountCommand, context);
     if (result.ok) runs.push(...result.runs);
     else if (result.reason === 'ALREADY_CALCULATED') calculatedAccountIds.push(accountId);
