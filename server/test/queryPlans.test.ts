@@ -1,6 +1,6 @@
 import { getDependentScope, getDirectScope } from '@bank/domain/changes/scope';
 import { buildLodgement, pushChanges } from '../../test/support/changes';
-import { loadReceipts } from '../src/bank/receipts';
+import { claimReceipts } from '../src/bank/receipts';
 import { withFamilyLock } from '../src/bank/withFamilyLock';
 import { executeSql } from '../src/database/executeSql';
 import { setUpTestServer } from './support/setUpTestServer';
@@ -28,7 +28,7 @@ test("the reads for a new entry do not scan the family's history", async () => {
 
   const scannedCount = await withFamilyLock(server.context, client.id, async (family) => {
     const countBefore = await countScannedTuples(family.db);
-    await loadReceipts(family, { actorId, kind: 'CHANGE' }, [change.changeId]);
+    await claimReceipts(family, { actorId, kind: 'CHANGE' }, [change.changeId]);
     const bank = await family.loadBank(getDirectScope([change]));
     await family.loadBank(getDependentScope(bank, [change], server.clock.now().getTime()), bank);
     return (await countScannedTuples(family.db)) - countBefore;

@@ -16,13 +16,18 @@ export type Rows = { [Table in TableName]?: readonly RowOf<Table>[] };
 export function mapTables(
   listRows: <Table extends TableName>(table: Table) => readonly RowOf<Table>[] | undefined,
 ): Rows {
-  const entries = TABLE_NAMES.map((table) => [table, listRows(table) ?? []] as const);
-  return Object.fromEntries(entries.filter(([, rows]) => rows.length > 0));
+  const rowsByTable: Record<string, readonly RowOf<TableName>[]> = {};
+  for (const table of TABLE_NAMES) {
+    const rows = listRows(table);
+    if (rows && rows.length > 0) rowsByTable[table] = rows;
+  }
+  return rowsByTable;
 }
 
 /** Combines batches. Where an id repeats, the row from the later batch is kept. */
 export function mergeRows(batches: readonly Rows[]): Rows {
   return mapTables(<Table extends TableName>(table: Table) => {
+    if (!batches.some((batch) => batch[table])) return undefined;
     const rowsById = new Map<string, RowOf<Table>>();
     for (const batch of batches) {
       for (const row of batch[table] ?? []) rowsById.set(row.id, row);

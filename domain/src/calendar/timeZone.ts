@@ -35,8 +35,18 @@ export function isTimeZone(name: string): boolean {
  * A device whose zone database predates `timeZone` uses its own zone instead. The server stores
  * only zones that it knows, and checks each change's date again.
  */
-export function getDayInZone(epochMs: number, timeZone: string): Day {
+function formatDayInZone(epochMs: number, timeZone: string): Day {
   const formatter = findFormatter(timeZone) ?? new Intl.DateTimeFormat('en-US', DAY_FIELDS);
   const [month, day, year] = formatter.format(epochMs).split('/');
   return `${year}-${month}-${day}`;
+}
+
+// Formatting is slow, and every rule of a batch of changes asks about the same instant.
+let lastResult = { epochMs: NaN, timeZone: '', day: '' };
+
+export function getDayInZone(epochMs: number, timeZone: string): Day {
+  if (epochMs !== lastResult.epochMs || timeZone !== lastResult.timeZone) {
+    lastResult = { epochMs, timeZone, day: formatDayInZone(epochMs, timeZone) };
+  }
+  return lastResult.day;
 }

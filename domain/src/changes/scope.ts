@@ -126,7 +126,9 @@ function listLedgerScopes(bank: Bank, changes: readonly Change[], today: Day): L
       .filter(({ childIds }) => childIds.length === 0 || childIds.includes(childId))
       .flatMap(({ days }) => days)
       .reduce((earliest, day) => (day < earliest ? day : earliest), today);
-    const accountIds = accounts.filter((account) => account.childId === childId).map(({ id }) => id);
+    const accountIds = accounts
+      .filter((account) => account.childId === childId)
+      .map(({ id }) => id);
     return { accountIds, afterDay };
   });
 }

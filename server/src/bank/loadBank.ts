@@ -10,10 +10,7 @@ const RESIDENT_SELECTIONS: RowSelection[] = RESIDENT_TABLES.map((table) => ({
   where: () => 'true',
 }));
 
-function listLedgerSelections({
-  accountIds,
-  afterDay,
-}: LedgerScope): RowSelection[] {
+function listLedgerSelections({ accountIds, afterDay }: LedgerScope): RowSelection[] {
   return [
     {
       table: 'transactions',

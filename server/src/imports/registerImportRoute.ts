@@ -34,8 +34,8 @@ async function loadImportBank(family: LockedFamily, scope: BankScope, base: Bank
   const importIds = bank.imports.listLive().map(({ id }) => id);
   if (importIds.length === 0) return bank;
   const selections = scope.ledgers.map<RowSelection>(({ accountIds, afterDay }) => ({
-      table: 'transactions',
-      where: (bind) => `
+    table: 'transactions',
+    where: (bind) => `
         account_id = any(${bind(accountIds)}) and import_id = any(${bind(importIds)})
         and (deleted or date <= ${bind(afterDay)})`,
   }));

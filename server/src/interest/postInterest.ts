@@ -1,7 +1,12 @@
 import type { Bank } from '@bank/domain/bank/bank';
 import type { Change } from '@bank/domain/changes/change';
 import { isRefusal, type Refusal, refuse } from '@bank/domain/changes/refusal';
-import { EMPTY_SCOPE, getCorrectionScope, getDirectScope, getInterestScope } from '@bank/domain/changes/scope';
+import {
+  EMPTY_SCOPE,
+  getCorrectionScope,
+  getDirectScope,
+  getInterestScope,
+} from '@bank/domain/changes/scope';
 import type { ChangeContext } from '@bank/domain/changes/tableRule';
 import { decideInterestCommand } from '@bank/domain/interest/decideInterestCommand';
 import type { AccountsCommand, InterestCommand } from '@bank/domain/interest/interestCommand';

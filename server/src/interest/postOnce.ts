@@ -1,5 +1,5 @@
 import { EMPTY_SCOPE } from '@bank/domain/changes/scope';
-import { loadReceipts, type ReceiptScope, saveReceipts } from '../bank/receipts';
+import { claimReceipts, type ReceiptScope, saveReceipts } from '../bank/receipts';
 import type { LockedFamily } from '../bank/withFamilyLock';
 import type { InterestRefusal, InterestResult } from './postInterest';
 
@@ -24,7 +24,7 @@ export async function postOnce(
   if (requestId === undefined) return post();
 
   const scope: ReceiptScope = { actorId, kind: 'INTEREST' };
-  const receipts = await loadReceipts<InterestVerdict>(family, scope, [requestId]);
+  const receipts = await claimReceipts<InterestVerdict>(family, scope, [requestId]);
   const verdict = receipts.get(requestId);
   if (verdict) return loadResult(family, verdict);
 

@@ -2,7 +2,7 @@ import { EMPTY_BANK } from '@bank/domain/bank/bank';
 import type { Change } from '@bank/domain/changes/change';
 import { decideChange } from '@bank/domain/changes/decideChange';
 import { getDependentScope, getDirectScope } from '@bank/domain/changes/scope';
-import { loadReceipts, type ReceiptScope, saveReceipts } from '../bank/receipts';
+import { claimReceipts, type ReceiptScope, saveReceipts } from '../bank/receipts';
 import { type LockedFamily, withMemberLock } from '../bank/withFamilyLock';
 import { AlreadyMemberError, FamilyIdTakenError, withNewFamily } from '../bank/withNewFamily';
 import { UnauthorizedError } from '../http/HttpError';
@@ -20,7 +20,7 @@ async function applyToFamily(
   const receiptScope: ReceiptScope = { actorId: session.actor.id, kind: 'CHANGE' };
   const changeIds = changes.map(({ changeId }) => changeId);
   const [receipts, directBank] = await Promise.all([
-    loadReceipts<ChangeVerdict>(family, receiptScope, changeIds),
+    claimReceipts<ChangeVerdict>(family, receiptScope, changeIds),
     family.loadBank(getDirectScope(changes)),
   ]);
   const newChanges = changes.filter(({ changeId }) => !receipts.has(changeId));
@@ -28,10 +28,9 @@ async function applyToFamily(
   const bank = await family.loadBank(getDependentScope(directBank, newChanges, nowMs), directBank);
   const decision = decideBatch(bank, newChanges, { ...session, familyId: family.familyId }, nowMs);
 
-  await Promise.all([
-    family.writeRows(decision.rows),
-    saveReceipts(family, receiptScope, decision.verdicts),
-  ]);
+  await family.writeRows(decision.rows);
+  const refusals = [...decision.verdicts].filter(([, verdict]) => !verdict.ok);
+  await saveReceipts(family, receiptScope, new Map(refusals));
   return { ...decision, verdicts: new Map([...receipts, ...decision.verdicts]) };
 }
 
