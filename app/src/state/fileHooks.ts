@@ -3,11 +3,10 @@ import { BACKUP_PATH, RESTORE_PATH, restoreResponseSchema } from '@bank/domain/p
 import { EXPORT_PATH } from '@bank/domain/protocol/exports';
 import { useMutation } from '@tanstack/react-query';
 import * as z from 'zod';
-import { ApiError } from '../api/ApiError';
 import type { Files } from '../ports';
 import { useFamily, useToday } from './bankHooks';
 import { usePorts } from './deviceHooks';
-import { useSyncNow } from './syncHooks';
+import { useSyncNow, useSyncOrThrow } from './syncHooks';
 import { useApi } from './useApi';
 
 const TRANSFER_TIMEOUT_MS = 300_000;
@@ -49,13 +48,13 @@ function throwUnsaved(cause: unknown): never {
 /** The outbox is sent first, so that the file holds this device's latest changes. */
 function useSaveDownload() {
   const api = useApi();
-  const syncNow = useSyncNow();
+  const syncOrThrow = useSyncOrThrow();
   const { files } = usePorts();
   return async (
     request: { path: string; query?: { accountId?: string } },
     file: { name: string; mimeType: string },
   ) => {
-    if (!(await syncNow())) throw new ApiError('unreachable');
+    await syncOrThrow();
     const bytes = await api.request({
       ...request,
       method: 'GET',

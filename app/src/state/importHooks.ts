@@ -9,10 +9,10 @@ import {
 } from '@bank/domain/protocol/imports';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
-import { ApiError, hasStatus } from '../api/ApiError';
+import { hasStatus } from '../api/ApiError';
 import { usePorts } from './deviceHooks';
 import { type LoadedFile, pickAndLoadFile, UPLOAD_REQUEST } from './fileHooks';
-import { useSyncNow } from './syncHooks';
+import { useSyncNow, useSyncOrThrow } from './syncHooks';
 import { useApi } from './useApi';
 
 export type ImportPreview = (ImportResponse & { ok: true }) | (ImportFailure & { ok: false });
@@ -28,9 +28,9 @@ function formatQuery(parameters: object): string {
 /** The outbox is sent first, so that its entries count as duplicates and no month closes on them. */
 function useSendImport(file: LoadedFile) {
   const api = useApi();
-  const syncNow = useSyncNow();
+  const syncOrThrow = useSyncOrThrow();
   return async (options: ImportOptions, dryRun: boolean) => {
-    if (!(await syncNow())) throw new ApiError('unreachable');
+    await syncOrThrow();
     const path = `${IMPORTS_PATH}?${formatQuery({ ...options, fileName: file.name, dryRun })}`;
     return api.request({ ...UPLOAD_REQUEST, path, body: file.bytes, schema: importResponseSchema });
   };

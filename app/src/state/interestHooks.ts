@@ -7,6 +7,7 @@ import { ApiError } from '../api/ApiError';
 import type { InterestAction } from '../session/createInterestActions';
 import { useActor, useBank, useToday } from './bankHooks';
 import { useClient } from './StateProvider';
+import { useSyncOrThrow } from './syncHooks';
 
 /** Returns what `action` would post, without a connection. `action` should be memoised. */
 export function useInterestPreview(
@@ -25,12 +26,12 @@ export function useInterestPreview(
 
 /** Sends the outbox and pulls, on mount and after reconnecting, so that a preview is current. */
 export function useFreshBank() {
-  const { syncNow } = useClient().bank;
+  const syncOrThrow = useSyncOrThrow();
   const mountId = useId();
   return useQuery({
     queryKey: ['freshBank', mountId],
     async queryFn() {
-      if (!(await syncNow())) throw new ApiError('unreachable');
+      await syncOrThrow();
       return true;
     },
   });

@@ -1,4 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
+import { ApiError } from '../api/ApiError';
 import type { Outcome } from '../session/outcome';
 import type { RefusedChange } from '../sync/outboxEntry';
 import { useClient, useEngineState } from './StateProvider';
@@ -19,6 +20,20 @@ export function useUnreadableCount(): number {
 
 export function useSyncNow(): () => Promise<boolean> {
   return useClient().bank.syncNow;
+}
+
+/** Like `useSyncNow`, but the function rejects with an `ApiError` when the sync fails. */
+export function useSyncOrThrow(): () => Promise<void> {
+  const syncNow = useSyncNow();
+  return async () => {
+    const isSynced = await syncNow();
+    if (!isSynced) throw new ApiError('unreachable');
+  };
+}
+
+/** The number of unsent and refused changes, which exist only on this device. */
+export function useLocalChangeCount(): number {
+  return useEngineState((state) => state.unsentCount + state.refusals.length);
 }
 
 export function useRefusals(): readonly RefusedChange[] {

@@ -2,6 +2,7 @@ import type { Day } from '../calendar/day';
 import { getDayInZone } from '../calendar/timeZone';
 import type { Child } from '../family/child';
 import type { Family } from '../family/family';
+import type { Member } from '../family/member';
 import type { Goal } from '../goals/goal';
 import type { AccountType } from '../ledger/account';
 import type { Ledger } from '../ledger/ledger';
@@ -34,6 +35,11 @@ export function getFamilyToday(bank: Bank, nowMs: number): Day {
 /** Lists live children in the order in which they were added. */
 export function listChildren(bank: Bank): Child[] {
   return bank.children.listLive().sort(compareByCreation);
+}
+
+/** Lists current members in the order in which they joined. */
+export function listMembers(bank: Bank): Member[] {
+  return bank.members.listLive().sort(compareByCreation);
 }
 
 export function getLedger(bank: Bank, accountId: string): Ledger {

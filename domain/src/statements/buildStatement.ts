@@ -5,7 +5,7 @@ import { getFirstDay, getLastDay, type Month } from '../calendar/month';
 import type { Child } from '../family/child';
 import type { AccountType } from '../ledger/account';
 import type { Ledger } from '../ledger/ledger';
-import { summariseMonths } from '../ledger/summaries';
+import { getFirstMonth, summariseMonths } from '../ledger/summaries';
 import { getSignedMills, type Transaction } from '../ledger/transaction';
 import { type Mills, sumMills } from '../money/mills';
 import { explainRun, type RunExplanation } from '../simulator/explainRun';
@@ -102,4 +102,10 @@ export function buildStatement(
     totals: sumTransactions(openingMills, transactions),
     accounts,
   };
+}
+
+/** Returns the earliest month in which either account was used. */
+export function getChildFirstMonth(bank: Bank, childId: string): Month | undefined {
+  const months = listChildLedgers(bank, childId).flatMap((ledger) => getFirstMonth(ledger) ?? []);
+  return months.sort()[0];
 }

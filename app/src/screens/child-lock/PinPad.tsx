@@ -5,6 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { PIN_LENGTH } from '../../state/childLockHooks';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
+import type { KeyEvent } from '../../ui/KeyEvent';
 import { useAppTheme } from '../../ui/theme/theme';
 import { smallLeafShape, spacing } from '../../ui/theme/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
@@ -41,7 +42,7 @@ export function PinPad({ prompt, error, onComplete }: PinPadProps) {
 
   const keyboardProps = {
     tabIndex: -1,
-    onKeyDown({ nativeEvent: { key } }: { nativeEvent: { key: string } }) {
+    onKeyDown({ nativeEvent: { key } }: KeyEvent) {
       if (DIGITS.includes(key)) appendDigit(key);
       if (key === 'Backspace') deleteDigit();
     },

@@ -1,5 +1,4 @@
-import { compareByCreation } from '@bank/domain/bank/order';
-import { listChildren } from '@bank/domain/bank/queries';
+import { listChildren, listMembers } from '@bank/domain/bank/queries';
 import { mdiQrcode } from '@mdi/js';
 import { useState } from 'react';
 import type { ScreenProps } from '../../navigation/ScreenProps';
@@ -18,7 +17,7 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
   const query = useSignedInDevices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const children = listChildren(bank);
-  const groups = [...bank.members.listLive().sort(compareByCreation), ...children]
+  const groups = [...listMembers(bank), ...children]
     .map(({ id, name }) => ({
       id,
       name,

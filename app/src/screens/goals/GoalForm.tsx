@@ -14,13 +14,11 @@ import { useAmountInput } from '../../ui/form/useAmountInput';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useSaveError } from '../../ui/form/useSaveError';
-import { getSchemaError } from '../../ui/form/validators';
+import { createTextValidator } from '../../ui/form/validators';
 import { Screen } from '../../ui/Screen';
 import { EmojiChoice } from './EmojiChoice';
 
-function validateName({ value }: { value: string }) {
-  return getSchemaError(goalSchema.shape.name, value.trim());
-}
+const validateName = createTextValidator(goalSchema.shape.name);
 
 /** Adds a goal, or edits `goal`. */
 export function GoalForm({ childId, goal }: { childId: string; goal?: Goal }) {

@@ -7,10 +7,9 @@ import { useRef, useState } from 'react';
 import { useBank, useToday } from '../../state/bankHooks';
 import { useClock, useCreateId } from '../../state/deviceHooks';
 import { useEdits } from '../../state/useEdits';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../ui/doubleTap';
 import { useFormat } from '../../ui/FormatContext';
 import { useSnackbar } from '../../ui/SnackbarProvider';
-
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export function useGoalActions(childId: string) {
   const bank = useBank();

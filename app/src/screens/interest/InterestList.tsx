@@ -2,6 +2,7 @@ import { listChildLedgers, listChildren } from '@bank/domain/bank/queries';
 import { formatMonth } from '@bank/domain/calendar/formatDate';
 import type { Child } from '@bank/domain/family/child';
 import { sumRunChangesByMonth, type MonthRunTotals } from '@bank/domain/interest/sumRunChanges';
+import { sumMills } from '@bank/domain/money/mills';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../../ui/AmountText';
@@ -21,7 +22,7 @@ function TotalCard({ months, isPosted }: { months: MonthRunTotals[]; isPosted: b
   const [first] = months;
   if (!first) return null;
   const firstMonth = formatMonth(first.month);
-  const totalMills = months.reduce((sum, month) => sum + month.totalMills, 0);
+  const totalMills = sumMills(months.map((month) => month.totalMills));
   return (
     <LeafCard tinted style={styles.totalCard}>
       <View style={styles.text}>

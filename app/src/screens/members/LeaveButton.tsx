@@ -1,7 +1,7 @@
 import { mdiExitToApp } from '@mdi/js';
 import { useFamily } from '../../state/bankHooks';
 import { useLeaveFamily } from '../../state/memberHooks';
-import { useRefusals, useUnsentCount } from '../../state/syncHooks';
+import { useLocalChangeCount } from '../../state/syncHooks';
 import { Button } from '../../ui/Button';
 import { useConfirm } from '../../ui/ConfirmProvider';
 import { formatCount } from '../../ui/formatCount';
@@ -13,7 +13,7 @@ const LEAVE_MESSAGE =
 export function LeaveButton() {
   const { bankName } = useFamily();
   const { mutate, isPending } = useLeaveFamily();
-  const localChangeCount = useUnsentCount() + useRefusals().length;
+  const localChangeCount = useLocalChangeCount();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
 

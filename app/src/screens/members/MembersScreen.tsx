@@ -1,4 +1,4 @@
-import { compareByCreation } from '@bank/domain/bank/order';
+import { listMembers } from '@bank/domain/bank/queries';
 import { mdiAccountPlusOutline } from '@mdi/js';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../navigation/ScreenProps';
@@ -11,7 +11,7 @@ import { MemberRow } from './MemberRow';
 import { SentInvitations } from './SentInvitations';
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
-  const members = useBank().members.listLive().sort(compareByCreation);
+  const members = listMembers(useBank());
   const isOwner = useActor().role === 'OWNER';
   const inviteButton = (
     <Button

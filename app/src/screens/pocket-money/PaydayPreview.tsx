@@ -1,5 +1,5 @@
 import type { Rows } from '@bank/domain/bank/tables';
-import { getAmountMills } from '@bank/domain/money/mills';
+import { getAmountMills, sumMills } from '@bank/domain/money/mills';
 import { mdiCalendarCheckOutline } from '@mdi/js';
 import { useFormat } from '../../ui/FormatContext';
 import { Notice } from '../../ui/Notice';
@@ -15,7 +15,7 @@ export function PaydayPreview({ rows: { schedules = [], transactions = [] } }: {
   if (paydays.length === 0) {
     return <Notice icon={mdiCalendarCheckOutline} message={describeNextPayday(schedule)} />;
   }
-  const totalMills = transactions.reduce((sum, payment) => sum + getAmountMills(payment), 0);
+  const totalMills = sumMills(transactions.map(getAmountMills));
   const period =
     paydays.length === 1
       ? `For ${paydays[0]}`

@@ -1,4 +1,4 @@
-import { ACCOUNT_NAMES, accountSchema } from '@bank/domain/ledger/account';
+import { ACCOUNT_NAMES, ACCOUNT_TYPES } from '@bank/domain/ledger/account';
 import { toMills } from '@bank/domain/money/mills';
 import { splitPayment } from '@bank/domain/schedules/paydays';
 import type { Schedule } from '@bank/domain/schedules/schedule';
@@ -12,7 +12,7 @@ export function PaymentSplit(payment: Pick<Schedule, 'amountMinor' | 'scale' | '
   const shares = splitPayment(payment);
   return (
     <View style={styles.row}>
-      {accountSchema.shape.type.options.map((type) => (
+      {ACCOUNT_TYPES.map((type) => (
         <LeafCard key={type} accessibilityLabel={`To ${ACCOUNT_NAMES[type]}`} style={styles.share}>
           <AppText variant="secondary">To {ACCOUNT_NAMES[type]}</AppText>
           <AmountText mills={toMills(shares[type], payment.scale)} />

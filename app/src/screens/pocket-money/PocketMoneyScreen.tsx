@@ -1,14 +1,13 @@
 import { listSchedules } from '@bank/domain/bank/queries';
 import { isDay } from '@bank/domain/calendar/day';
 import type { Child } from '@bank/domain/family/child';
-import { parseRate } from '@bank/domain/interest/rate';
 import { describeRecurrence } from '@bank/domain/schedules/describeRecurrence';
 import { scheduleSchema, type Schedule } from '@bank/domain/schedules/schedule';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import type { ScreenProps } from '../../navigation/ScreenProps';
 import { useBank } from '../../state/bankHooks';
-import { getDayError, getSchemaError } from '../../ui/form/validators';
+import { createPercentValidator, getDayError, getSchemaError } from '../../ui/form/validators';
 import { Screen } from '../../ui/Screen';
 import { ChildScope } from '../child/ChildScope';
 import { PaydayPreview } from './PaydayPreview';
@@ -26,9 +25,7 @@ function validateStartDate({ value }: { value: string }) {
   return getDayError(value) ?? getSchemaError(scheduleSchema.shape.startDate, value);
 }
 
-function validateSavingsPercent({ value }: { value: string }) {
-  return getSchemaError(scheduleSchema.shape.savingsPercent, parseRate(value));
-}
+const validateSavingsPercent = createPercentValidator(scheduleSchema.shape.savingsPercent);
 
 export function PocketMoneyScreen({ route }: ScreenProps<'PocketMoney'>) {
   const { childId, scheduleId } = route.params;

@@ -1,7 +1,7 @@
 import { familySchema } from '@bank/domain/family/family';
 import { CURRENCY_CODES, getCurrencyName } from '@bank/domain/money/currencies';
 import { withFieldGroup } from '../../ui/form/useAppForm';
-import { getSchemaError } from '../../ui/form/validators';
+import { createTextValidator } from '../../ui/form/validators';
 
 /** Each name constructs an `Intl.NumberFormat`, so labels are computed on first use. */
 function createCurrencyOption(code: string) {
@@ -22,9 +22,7 @@ const currencyOptions = [...new Set([...LEADING_CODES, ...CURRENCY_CODES])].map(
   createCurrencyOption,
 );
 
-function validateBankName({ value }: { value: string }) {
-  return getSchemaError(familySchema.shape.bankName, value.trim());
-}
+const validateBankName = createTextValidator(familySchema.shape.bankName);
 
 export const BankFields = withFieldGroup({
   defaultValues: { bankName: '', currency: '' },

@@ -4,7 +4,7 @@ import { useStore } from '@tanstack/react-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { withFieldGroup } from '../../ui/form/useAppForm';
-import { getSchemaError } from '../../ui/form/validators';
+import { createPercentValidator } from '../../ui/form/validators';
 import { Notice } from '../../ui/Notice';
 import { spacing } from '../../ui/theme/tokens';
 import { useFontScale } from '../../ui/useFontScale';
@@ -17,9 +17,7 @@ const RATES = [
 
 const MIN_FIELD_WIDTH = 104;
 
-function validateRate({ value }: { value: string }) {
-  return getSchemaError(annualRateSchema, parseRate(value));
-}
+const validateRate = createPercentValidator(annualRateSchema);
 
 export const RateFields = withFieldGroup({
   defaultValues: { everydayRate: '', savingsRate: '', bonusRate: '' },

@@ -1,6 +1,6 @@
 import { mdiLogout } from '@mdi/js';
 import { useSession, useSessionActions } from '../../state/sessionHooks';
-import { useRefusals, useUnsentCount } from '../../state/syncHooks';
+import { useLocalChangeCount } from '../../state/syncHooks';
 import { useConfirm } from '../../ui/ConfirmProvider';
 import { formatCount } from '../../ui/formatCount';
 import { ListRow } from '../../ui/ListRow';
@@ -9,7 +9,7 @@ import { useSnackbar } from '../../ui/SnackbarProvider';
 export function SignOutRow() {
   const { email } = useSession();
   const { signOut } = useSessionActions();
-  const localChangeCount = useUnsentCount() + useRefusals().length;
+  const localChangeCount = useLocalChangeCount();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
 

@@ -1,4 +1,3 @@
-import { isTimeZone } from '@bank/domain/calendar/timeZone';
 import { DEFAULT_RATES } from '@bank/domain/family/family';
 import { mdiBackupRestore } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
@@ -32,9 +31,7 @@ export function SetupScreen() {
   const form = useAppForm({
     defaultValues: formatFamilyFields(defaults, device.locale),
     async onSubmit({ value }) {
-      // A device with a manually set clock can report an offset instead of an IANA name.
-      const timeZone = isTimeZone(device.timeZone) ? device.timeZone : 'UTC';
-      const row = { id: familyId, timeZone, ...parseFamilyFields(value) };
+      const row = { id: familyId, timeZone: device.timeZone, ...parseFamilyFields(value) };
       const result = await submitEdit({ table: 'families', row });
       if (!result.ok) setErrorMessage(result.message);
     },

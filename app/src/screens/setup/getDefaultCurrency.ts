@@ -1,5 +1,3 @@
-import { isCurrency } from '@bank/domain/money/currencies';
-
 export function getDefaultCurrency(deviceCurrency: string | null): string {
-  return deviceCurrency !== null && isCurrency(deviceCurrency) ? deviceCurrency : 'EUR';
+  return deviceCurrency ?? 'EUR';
 }

@@ -1,9 +1,6 @@
-import type { Bank } from '@bank/domain/bank/bank';
-import { listChildLedgers } from '@bank/domain/bank/queries';
 import { addMonths, getMonth, listMonths, type Month } from '@bank/domain/calendar/month';
 import type { Child } from '@bank/domain/family/child';
-import { getFirstMonth } from '@bank/domain/ledger/summaries';
-import { buildStatement } from '@bank/domain/statements/buildStatement';
+import { buildStatement, getChildFirstMonth } from '@bank/domain/statements/buildStatement';
 import { mdiPrinterOutline, mdiShareVariantOutline } from '@mdi/js';
 import { useState } from 'react';
 import type { ScreenProps } from '../../navigation/ScreenProps';
@@ -13,11 +10,10 @@ import { usePrintPage } from '../../state/fileHooks';
 import { Button } from '../../ui/Button';
 import { useFormat } from '../../ui/FormatContext';
 import { MonthSelector } from '../../ui/MonthSelector';
-import { NotFoundScreen } from '../../ui/NotFoundScreen';
 import { Chips } from '../../ui/Chips';
 import { Screen } from '../../ui/Screen';
 import { SegmentedChoice } from '../../ui/SegmentedChoice';
-import { ChildTheme } from '../../ui/theme/ChildTheme';
+import { ChildScope } from '../child/ChildScope';
 import { describeStatement } from './describeStatement';
 import { renderStatementPage } from './renderStatementPage';
 import { StatementPreview } from './StatementPreview';
@@ -28,11 +24,6 @@ const LENGTHS = [
 ];
 
 const getYear = (month: Month) => month.slice(0, 4);
-
-function getChildFirstMonth(bank: Bank, childId: string): Month | undefined {
-  const months = listChildLedgers(bank, childId).flatMap((ledger) => getFirstMonth(ledger) ?? []);
-  return months.sort()[0];
-}
 
 function ChildStatement({ child }: { child: Child }) {
   const bank = useBank();
@@ -87,11 +78,9 @@ function ChildStatement({ child }: { child: Child }) {
 }
 
 export function StatementScreen({ route }: ScreenProps<'Statement'>) {
-  const child = useBank().children.getLive(route.params.childId);
-  if (!child) return <NotFoundScreen message="This child is not in your bank." />;
   return (
-    <ChildTheme colour={child.colour}>
-      <ChildStatement child={child} />
-    </ChildTheme>
+    <ChildScope childId={route.params.childId} notFoundMessage="This child is not in your bank.">
+      {(child) => <ChildStatement child={child} />}
+    </ChildScope>
   );
 }

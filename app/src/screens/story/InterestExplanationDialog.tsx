@@ -1,6 +1,6 @@
 import { formatMonthName } from '@bank/domain/calendar/formatDate';
 import { getMonth } from '@bank/domain/calendar/month';
-import { KIND_NAMES, type Transaction } from '@bank/domain/ledger/transaction';
+import type { Transaction } from '@bank/domain/ledger/transaction';
 import { explainRun } from '@bank/domain/simulator/explainRun';
 import { useBank } from '../../state/bankHooks';
 import { AppText } from '../../ui/AppText';
@@ -9,6 +9,7 @@ import { Dialog } from '../../ui/Dialog';
 import { useFormat } from '../../ui/FormatContext';
 import { BaseInterestExplanation } from './BaseInterestExplanation';
 import { BonusExplanation } from './BonusExplanation';
+import { formatInterestTitle } from './formatInterestTitle';
 
 interface InterestExplanationDialogProps {
   /** An INTEREST or BONUS row. Null hides the dialog. */
@@ -20,12 +21,11 @@ export function InterestExplanationDialog({
   transaction,
   onDismiss,
 }: InterestExplanationDialogProps) {
-  const { formatMonth } = useFormat();
   if (transaction === null) return null;
   return (
     <Dialog
       visible
-      title={`${KIND_NAMES[transaction.kind]} for ${formatMonth(getMonth(transaction.date))}`}
+      title={formatInterestTitle(transaction)}
       onDismiss={onDismiss}
       actions={<Button label="Got it" onPress={onDismiss} />}
     >

@@ -1,24 +1,22 @@
 import { getLedger } from '@bank/domain/bank/queries';
-import { getMonth } from '@bank/domain/calendar/month';
 import { ACCOUNT_NAMES } from '@bank/domain/ledger/account';
 import { listInterestTransactions } from '@bank/domain/ledger/balances';
 import { compareTransactions } from '@bank/domain/ledger/indexLedgers';
-import { KIND_NAMES, type Transaction } from '@bank/domain/ledger/transaction';
+import type { Transaction } from '@bank/domain/ledger/transaction';
 import { getAmountMills } from '@bank/domain/money/mills';
 import { useState } from 'react';
 import { useBank } from '../../state/bankHooks';
 import { AmountText } from '../../ui/AmountText';
 import { AppText } from '../../ui/AppText';
-import { useFormat } from '../../ui/FormatContext';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
+import { formatInterestTitle } from './formatInterestTitle';
 import { InterestExplanationDialog } from './InterestExplanationDialog';
 
 const ROW_COUNT = 6;
 
 export function RecentInterest({ childId }: { childId: string }) {
   const bank = useBank();
-  const { formatMonth } = useFormat();
   const [selected, setSelected] = useState<Transaction | null>(null);
   const payments = listInterestTransactions(bank, childId)
     .sort(compareTransactions)
@@ -32,7 +30,7 @@ export function RecentInterest({ childId }: { childId: string }) {
       {payments.map((payment) => (
         <ListRow
           key={payment.id}
-          title={`${KIND_NAMES[payment.kind]} for ${formatMonth(getMonth(payment.date))}`}
+          title={formatInterestTitle(payment)}
           description={ACCOUNT_NAMES[getLedger(bank, payment.accountId).account.type]}
           trailing={<AmountText signed tone="interest" mills={getAmountMills(payment)} />}
           onPress={() => setSelected(payment)}

@@ -11,11 +11,9 @@ import { useEdits } from '../../state/useEdits';
 import { useAmountInput } from '../../ui/form/useAmountInput';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
-import { getSchemaError } from '../../ui/form/validators';
+import { createPercentValidator } from '../../ui/form/validators';
 
-function validateRate({ value }: { value: string }) {
-  return getSchemaError(teachingRateSchema, parseRate(value));
-}
+const validateRate = createPercentValidator(teachingRateSchema);
 
 export function useTeachingForm(child: Child) {
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ import { useStore } from '@tanstack/react-form';
 import { useBank, useToday } from '../../state/bankHooks';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { getDayError, getSchemaError } from '../../ui/form/validators';
+import { createTextValidator, getDayError } from '../../ui/form/validators';
 import { useFormat } from '../../ui/FormatContext';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
@@ -118,10 +118,7 @@ export function TransactionForm({ child, ledger, source }: ChildAccount & { sour
             isTransfer={isTransfer}
           />
         )}
-        <form.AppField
-          name="note"
-          validators={{ onSubmit: ({ value }) => getSchemaError(noteSchema, value.trim()) }}
-        >
+        <form.AppField name="note" validators={{ onSubmit: createTextValidator(noteSchema) }}>
           {(field) => (
             <>
               <field.TextField label="Note" placeholder="Optional" autoComplete="off" />
