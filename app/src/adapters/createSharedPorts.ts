@@ -1,6 +1,5 @@
 import { isTimeZone } from '@bank/domain/calendar/timeZone';
 import { isCurrency } from '@bank/domain/money/currencies';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getCurrencies, getLocales, getTimeZone } from 'react-native-localize';
 import { v7 as createUuid } from 'uuid';
 import type { Clock, DeviceInfo, Socket, SocketHandlers } from '../ports';
@@ -41,10 +40,9 @@ function readDeviceInfo(name: string): DeviceInfo {
   };
 }
 
-/** The ports whose libraries serve phones and browsers alike. The storage is SQLite or IndexedDB. */
+/** The ports whose libraries serve phones and browsers alike. */
 export function createSharedPorts(deviceName: string) {
   return {
-    storage: createAsyncStorage('children-savings'),
     clock: systemClock,
     createId: () => createUuid(),
     openSocket,

@@ -1,6 +1,6 @@
-import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type {
   Connectivity,
+  KeyValueStorage,
   Ports,
   Signal,
   StorageSignal,
@@ -9,6 +9,7 @@ import type {
 } from '../../ports';
 import { createSharedPorts } from '../createSharedPorts';
 import { browserFiles } from './browserFiles';
+import { createBrowserStorage } from './createBrowserStorage';
 import { createLazyHttpSender } from './createLazyHttpSender';
 import { describeBrowser } from './describeBrowser';
 import { withPersistenceRequest } from './withPersistenceRequest';
@@ -22,11 +23,11 @@ function addListener(target: EventTarget, types: string[], listener: () => void)
 }
 
 /** A browser has no keychain. The Content-Security-Policy keeps foreign scripts from the token. */
-function createTokenStore(storage: AsyncStorage): TokenStore {
+function createTokenStore(storage: KeyValueStorage): TokenStore {
   return {
-    read: () => storage.getItem(TOKEN_KEY),
-    write: (secret) => storage.setItem(TOKEN_KEY, secret),
-    clear: () => storage.removeItem(TOKEN_KEY),
+    read: async () => (await storage.getMany([TOKEN_KEY]))[TOKEN_KEY] ?? null,
+    write: (secret) => storage.setMany({ [TOKEN_KEY]: secret }),
+    clear: () => storage.removeMany([TOKEN_KEY]),
   };
 }
 
@@ -52,11 +53,12 @@ const foreground: Signal = {
 
 /** Uses no API that needs a secure context, so the app also runs on a plain-HTTP LAN address. */
 export function createBrowserPorts(): Ports {
-  const sharedPorts = createSharedPorts(describeBrowser(navigator.userAgent));
+  const storage = createBrowserStorage('children-savings');
   return {
-    ...sharedPorts,
+    ...createSharedPorts(describeBrowser(navigator.userAgent)),
+    storage,
     sendHttpRequest: createLazyHttpSender(),
-    tokenStore: withPersistenceRequest(createTokenStore(sharedPorts.storage)),
+    tokenStore: withPersistenceRequest(createTokenStore(storage)),
     storageSignal: createStorageSignal(),
     connectivity,
     foreground,

@@ -1,3 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import axios from 'axios';
 import { AppState, Platform } from 'react-native';
@@ -38,6 +39,7 @@ function getDeviceName(): string {
 export function createPhonePorts(server: ServerPolicy): Ports {
   return {
     ...createSharedPorts(getDeviceName()),
+    storage: createAsyncStorage('children-savings'),
     sendHttpRequest: (config) => axios.request(config),
     tokenStore: keychainTokenStore,
     storageSignal,
