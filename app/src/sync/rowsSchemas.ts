@@ -2,6 +2,10 @@ import { ROW_SCHEMAS } from '@bank/domain/bank/rowSchemas';
 import { pullResponseSchema, tableRowsSchema } from '@bank/domain/protocol/sync';
 import * as z from 'zod';
 
+function createValueCheck(allowedValues: unknown[]): (value: unknown) => boolean {
+  return (value) => allowedValues.includes(value);
+}
+
 function createTypeCheck(field: z.core.$ZodType): (value: unknown) => boolean {
   if (field instanceof z.ZodNullable) {
     const hasInnerType = createTypeCheck(field.unwrap());
@@ -10,6 +14,8 @@ function createTypeCheck(field: z.core.$ZodType): (value: unknown) => boolean {
   if (field instanceof z.core.$ZodString) return (value) => typeof value === 'string';
   if (field instanceof z.ZodNumber) return (value) => typeof value === 'number';
   if (field instanceof z.ZodBoolean) return (value) => typeof value === 'boolean';
+  if (field instanceof z.ZodEnum) return createValueCheck(field.options);
+  if (field instanceof z.ZodLiteral) return createValueCheck([...field.values]);
   return (value) => z.validate(field, value);
 }
 
