@@ -1,4 +1,3 @@
-import { findFamily } from '@bank/domain/bank/queries';
 import { ErrorBoundary } from '../screens/error/ErrorBoundary';
 import { AppErrorScreen } from '../screens/error/ErrorScreens';
 import { getDefaultCurrency } from '../screens/setup/getDefaultCurrency';
@@ -7,7 +6,7 @@ import {
   NewerDataScreen,
   StorageFailedScreen,
 } from '../screens/startup/StartupScreens';
-import { useBank } from '../state/bankHooks';
+import { useCurrency } from '../state/bankHooks';
 import { useViewedChildId } from '../state/childLockHooks';
 import { useDevice } from '../state/deviceHooks';
 import { useSession } from '../state/sessionHooks';
@@ -33,7 +32,7 @@ function SessionSwitch() {
   const { status } = useSession();
   const viewedChildId = useViewedChildId();
   const device = useDevice();
-  const currency = findFamily(useBank())?.currency ?? getDefaultCurrency(device.currency);
+  const currency = useCurrency() ?? getDefaultCurrency(device.currency);
   usePreloadedScreens();
 
   if (status === 'loading') return null;

@@ -1,9 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo } from 'react';
 import { ErrorBoundary } from '../screens/error/ErrorBoundary';
 import { RouteErrorScreen } from '../screens/error/ErrorScreens';
 import { OfflineBanner } from '../screens/offline/OfflineBanner';
+import { ScreenStateProvider } from '../state/ScreenStateProvider';
 import { ConfirmProvider } from '../ui/ConfirmProvider';
 import { ScreenBannerContext } from '../ui/Screen';
 import { SnackbarProvider } from '../ui/SnackbarProvider';
@@ -25,10 +25,8 @@ interface AudienceNavigatorProps {
   audience: Audience;
 }
 
-/** One audience's stack of routes. Memoised, because its parent renders on every save. */
-export const AudienceNavigator = memo(function AudienceNavigator({
-  audience,
-}: AudienceNavigatorProps) {
+/** One audience's stack of routes. */
+export function AudienceNavigator({ audience }: AudienceNavigatorProps) {
   const navigationTheme = createNavigationTheme(useAppTheme());
   return (
     <ScreenBannerContext value={<OfflineBanner />}>
@@ -43,7 +41,9 @@ export const AudienceNavigator = memo(function AudienceNavigator({
                 <Stack.Screen key={route.name} name={route.name} options={{ title: route.title }}>
                   {(screenProps) => (
                     <ErrorBoundary fallback={RouteErrorScreen}>
-                      <LazyScreen route={route} screenProps={screenProps} />
+                      <ScreenStateProvider>
+                        <LazyScreen route={route} screenProps={screenProps} />
+                      </ScreenStateProvider>
                     </ErrorBoundary>
                   )}
                 </Stack.Screen>
@@ -54,4 +54,4 @@ export const AudienceNavigator = memo(function AudienceNavigator({
       </SnackbarProvider>
     </ScreenBannerContext>
   );
-});
+}

@@ -6,6 +6,9 @@ import type { EngineState } from '../session/engineState';
 
 const ClientContext = createContext<Client | null>(null);
 
+/** Replaces the client's store for the hooks inside one screen. */
+export const StoreContext = createContext<Client['store'] | null>(null);
+
 /** A call that needs a connection fails at once when offline; only the outbox ever waits. */
 function createQueryClient(): QueryClient {
   const options = { networkMode: 'always', retry: false, gcTime: 0 } as const;
@@ -44,5 +47,6 @@ export function useClient(): Client {
 }
 
 export function useEngineState<Selection>(selector: (state: EngineState) => Selection): Selection {
-  return useStore(useClient().store, selector);
+  const { store } = useClient();
+  return useStore(useContext(StoreContext) ?? store, selector);
 }

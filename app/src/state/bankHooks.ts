@@ -1,5 +1,5 @@
 import type { Bank } from '@bank/domain/bank/bank';
-import { getFamily } from '@bank/domain/bank/queries';
+import { findFamily, getFamily } from '@bank/domain/bank/queries';
 import type { Day } from '@bank/domain/calendar/day';
 import type { Actor } from '@bank/domain/family/actor';
 import type { Family } from '@bank/domain/family/family';
@@ -14,6 +14,11 @@ export function useBank(): Bank {
 /** Requires the session status `ready`. */
 export function useFamily(): Family {
   return useEngineState((state) => getFamily(state.bank));
+}
+
+/** Returns undefined before Setup. */
+export function useCurrency(): string | undefined {
+  return useEngineState((state) => findFamily(state.bank)?.currency);
 }
 
 /** Requires a session. Under the child lock it returns the child. */

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useAppTheme } from './theme/theme';
 import { textStyles } from './theme/tokens';
@@ -24,7 +25,12 @@ interface AppTextProps extends TextProps {
 // Headings start large and scale less, so that their words fit a narrow screen.
 const MAX_HEADING_FONT_SCALE = 1.6;
 
-export function AppText({ variant = 'body', tone, style, ...ownProps }: AppTextProps) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tone,
+  style,
+  ...ownProps
+}: AppTextProps) {
   const { colors } = useAppTheme();
   const defaultTone = variant === 'secondary' ? 'muted' : 'default';
   const color = colors[colourNamesByTone[tone ?? defaultTone]];
@@ -32,4 +38,4 @@ export function AppText({ variant = 'body', tone, style, ...ownProps }: AppTextP
   const textProps = { maxFontSizeMultiplier, ...ownProps };
   const scaledStyle = useScaledTextStyle([textStyles[variant], { color }, style], textProps);
   return <Text {...textProps} style={scaledStyle} />;
-}
+});

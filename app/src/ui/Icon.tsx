@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAppTheme } from './theme/theme';
@@ -10,7 +11,7 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the surrounding control or text carries the name. */
-export function Icon({ path, size = 24, color }: IconProps) {
+export const Icon = memo(function Icon({ path, size = 24, color }: IconProps) {
   const { colors } = useAppTheme();
   return (
     <View aria-hidden>
@@ -19,4 +20,4 @@ export function Icon({ path, size = 24, color }: IconProps) {
       </Svg>
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { Scenario, ScenarioBaseline } from '@bank/domain/simulator/scenario';
 import { listSliderStops } from '@bank/domain/simulator/sliderStops';
-import { useMemo } from 'react';
+import { type ComponentProps, memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../ui/FormatContext';
 import { formatMonthCount } from '../../ui/formatDuration';
@@ -11,13 +11,29 @@ import { formatScenarioRate } from './formatScenarioRate';
 interface ScenarioSlidersProps {
   baseline: ScenarioBaseline;
   scenario: Scenario;
-  onChange: (scenario: Scenario) => void;
+  onChange: (update: (scenario: Scenario) => Scenario) => void;
 }
 
-/** A slider at the child's real value projects the real paydays or the real rate of each month. */
-function toOverride(value: number, realValue: number): number | null {
-  return value === realValue ? null : value;
+interface ScenarioSliderProps extends Omit<ComponentProps<typeof StopSlider>, 'onChange'> {
+  field: Exclude<keyof Scenario, 'keepsCap'>;
+  /** At this value, `field` is null, which projects the real paydays or the real rate of each month. */
+  realValue?: number;
+  onChange: ScenarioSlidersProps['onChange'];
 }
+
+/** Memoised, so that moving one slider does not render the others. */
+const ScenarioSlider = memo(function ScenarioSlider({
+  field,
+  realValue,
+  onChange,
+  ...sliderProps
+}: ScenarioSliderProps) {
+  function changeField(value: number) {
+    onChange((scenario) => ({ ...scenario, [field]: value === realValue ? null : value }));
+  }
+
+  return <StopSlider {...sliderProps} onChange={changeField} />;
+});
 
 export function ScenarioSliders({ baseline, scenario, onChange }: ScenarioSlidersProps) {
   const { formatMoney } = useFormat();
@@ -27,45 +43,47 @@ export function ScenarioSliders({ baseline, scenario, onChange }: ScenarioSlider
 
   return (
     <View>
-      <StopSlider
+      <ScenarioSlider
         label="I save each week"
         stops={stops.weeklyMills}
         value={weeklyMills}
         valueText={formatMoney(weeklyMills)}
-        onChange={(mills) =>
-          onChange({ ...scenario, weeklyMills: toOverride(mills, averageWeeklyMills) })
-        }
+        field="weeklyMills"
+        realValue={averageWeeklyMills}
+        onChange={onChange}
       />
-      <StopSlider
+      <ScenarioSlider
         label="I wait for"
         stops={stops.monthCount}
         value={scenario.monthCount}
         valueText={formatMonthCount(scenario.monthCount)}
-        onChange={(monthCount) => onChange({ ...scenario, monthCount })}
+        field="monthCount"
+        onChange={onChange}
       />
       {balanceMills > 0 && (
-        <StopSlider
+        <ScenarioSlider
           label="I buy something now"
           stops={stops.purchaseMills}
           value={scenario.purchaseMills}
           valueText={formatMoney(scenario.purchaseMills)}
-          onChange={(purchaseMills) => onChange({ ...scenario, purchaseMills })}
+          field="purchaseMills"
+          onChange={onChange}
         />
       )}
-      <StopSlider
+      <ScenarioSlider
         label="The bank pays"
         stops={stops.baseRate}
         value={scenario.baseRate ?? currentTerms.baseRate}
         valueText={formatScenarioRate(baseline, scenario)}
-        onChange={(rate) =>
-          onChange({ ...scenario, baseRate: toOverride(rate, currentTerms.baseRate) })
-        }
+        field="baseRate"
+        realValue={currentTerms.baseRate}
+        onChange={onChange}
       />
       {capMills !== null && (
         <SwitchRow
           label={`Interest stops at ${formatMoney(capMills)} a month`}
           value={scenario.keepsCap}
-          onChange={(keepsCap) => onChange({ ...scenario, keepsCap })}
+          onChange={(keepsCap) => onChange((previous) => ({ ...previous, keepsCap }))}
         />
       )}
     </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { ChartSeries } from './ChartSeries';
@@ -18,7 +19,7 @@ function SwatchShape({ colour, pattern }: SeriesSwatchProps) {
   return <SeriesLine path={LINE_PATH} colour={colour} pattern={pattern} />;
 }
 
-export function SeriesSwatch(props: SeriesSwatchProps) {
+export const SeriesSwatch = memo(function SeriesSwatch(props: SeriesSwatchProps) {
   return (
     <View aria-hidden>
       <Svg width={SIZE} height={SIZE}>
@@ -26,4 +27,4 @@ export function SeriesSwatch(props: SeriesSwatchProps) {
       </Svg>
     </View>
   );
-}
+});
