@@ -1,8 +1,8 @@
-import { createRequire } from 'node:module';
 import { createSampleFamily } from '../../dev/sample/createSampleFamily';
 import { findAxeViolations } from '../support/accessibility/findAxeViolations';
 import { findKeyboardViolations } from '../support/accessibility/findKeyboardViolations';
 import { findLayoutViolations } from '../support/accessibility/findLayoutViolations';
+import { getRoutes } from '../support/appRoutes';
 import { handOver } from '../support/childView';
 import { disableTransitions, setColourScheme } from '../support/colourScheme';
 import { signInOnPage } from '../support/device';
@@ -11,10 +11,6 @@ import { expect, test } from '../support/fixtures';
 import { closeMonths, createLodgement } from '../support/ledgerSteps';
 import { getButton, getField, getScreenTitle } from '../support/locators';
 import { openPath } from '../support/openPath';
-
-// Playwright compiles the app workspace as CommonJS, whose named exports Node cannot import.
-const require = createRequire(import.meta.url);
-const { getRoutes } = require('../../app/src/navigation/routeTable');
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 /** Tall, because axe cannot measure the contrast of text that is scrolled out of view. */

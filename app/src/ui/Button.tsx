@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     borderWidth: 1,
+    outlineOffset: layout.focusRingOffset,
   },
   content: {
     flexDirection: 'row',
