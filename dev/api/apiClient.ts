@@ -32,6 +32,18 @@ export function createApiClient(
   return { serverUrl, headers, request, requestJson };
 }
 
+/** Returns a copy of `client` that sends `accessToken`. */
+export function authorizeClient(client: ApiClient, accessToken: string): ApiClient {
+  return createApiClient(client.serverUrl, {
+    ...client.headers,
+    Authorization: `Bearer ${accessToken}`,
+  });
+}
+
+export function getAccessToken(client: ApiClient): string | undefined {
+  return client.headers.Authorization?.replace('Bearer ', '');
+}
+
 /** Signs `email` in with the code that `readCode` returns, and returns an authorized client. */
 export async function signInWithCode(
   client: ApiClient,
@@ -44,8 +56,5 @@ export async function signInWithCode(
     email,
     code,
   });
-  return createApiClient(client.serverUrl, {
-    ...client.headers,
-    Authorization: `Bearer ${accessToken}`,
-  });
+  return authorizeClient(client, accessToken);
 }

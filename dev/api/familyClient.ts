@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { CHILD_COLOURS } from '@bank/domain/family/childColours';
+import { DEFAULT_RATES } from '@bank/domain/family/family';
+import { LIMITS } from '@bank/domain/limits';
 import type { ApiClient } from './apiClient';
-
-const MAX_BATCH_SIZE = 500;
 
 const DEFAULT_FAMILY = {
   bankName: 'Maple Bank',
   currency: 'EUR',
   timeZone: 'Europe/Dublin',
-  everydayRate: 0.5,
-  savingsRate: 3,
-  bonusRate: 1,
+  ...DEFAULT_RATES,
 };
 
 type Fields = Record<string, unknown>;
@@ -47,9 +45,9 @@ async function upsertRows(client: ApiClient, table: string, rows: Fields[]): Pro
     table,
     row: { id: randomUUID(), updatedAt: new Date().toISOString(), ...fields },
   }));
-  for (let start = 0; start < upserts.length; start += MAX_BATCH_SIZE) {
+  for (let start = 0; start < upserts.length; start += LIMITS.changesPerBatch) {
     const { rejected } = await client.requestJson<{ rejected: unknown[] }>('POST', '/sync', {
-      upserts: upserts.slice(start, start + MAX_BATCH_SIZE),
+      upserts: upserts.slice(start, start + LIMITS.changesPerBatch),
     });
     if (rejected.length > 0) {
       throw new Error(`POST /sync rejected rows of ${table}: ${JSON.stringify(rejected)}`);

@@ -1,4 +1,4 @@
-import { type ApiClient, createApiClient } from './apiClient';
+import { type ApiClient, authorizeClient } from './apiClient';
 
 /** `owner` invites `user`, who accepts. */
 export async function joinFamily(
@@ -28,8 +28,5 @@ export async function pairChildDevice(
     '/auth/pairing',
     { code, deviceName },
   );
-  return createApiClient(parent.serverUrl, {
-    ...parent.headers,
-    Authorization: `Bearer ${accessToken}`,
-  });
+  return authorizeClient(parent, accessToken);
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_RATES } from '@bank/domain/family/family';
-import { issuePairingCode, joinFamily } from '../../dev/api/familyMembers';
+import { issuePairingCode, joinFamily, pairChildDevice } from '../../dev/api/familyMembers';
 import { buildChange, buildLodgement, pullPage, pushChanges } from '../../test/support/changes';
 import { runConcurrently } from '../../test/support/runConcurrently';
 import { setUpTestServer } from './support/setUpTestServer';
@@ -108,7 +108,7 @@ describe('DELETE /family', () => {
     await family.upsertRows('jobs', [
       { childId: null, title: 'Dishes', amountMinor: 100, repeat: 'ONCE' },
     ]);
-    await server.signInChild(family.id, ava.id);
+    await pairChildDevice(family, ava.id);
     await issuePairingCode(family, ava.id);
     await (
       await server.createFamily()

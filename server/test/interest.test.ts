@@ -4,7 +4,7 @@ import {
   buildChange,
   buildLodgement,
   buildWithdrawal,
-  pullBalance,
+  pullBalanceMinor,
   pushChanges,
 } from '../../test/support/changes';
 import { runConcurrently } from '../../test/support/runConcurrently';
@@ -37,7 +37,7 @@ describe('one month', () => {
     const { runs } = await postCommand('RUN', { month: '2024-03' });
     expect(runs).toMatchObject([{ baseMinor: 25, bonusMinor: 8 }]);
     expect(await family.pullRows('interestRuns')).toEqual(runs);
-    expect(await pullBalance(family, savingsId)).toBe(10_033);
+    expect(await pullBalanceMinor(family, savingsId)).toBe(10_033);
   });
 
   test('409 names the calculated accounts, and nothing is posted for the others', async () => {
@@ -56,7 +56,7 @@ describe('one month', () => {
       month: '2024-03',
     });
     expect(response).toMatchObject({ status: 404, field: 'accountIds' });
-    expect(await pullBalance(family, savingsId)).toBe(10_000);
+    expect(await pullBalanceMinor(family, savingsId)).toBe(10_000);
   });
 
   test('one of several simultaneous runs is posted', async () => {
@@ -72,7 +72,7 @@ describe('one month', () => {
       status: 200,
       runs: [{ id, deleted: true }],
     });
-    expect(await pullBalance(family, savingsId)).toBe(10_000);
+    expect(await pullBalanceMinor(family, savingsId)).toBe(10_000);
   });
 
   test('pocket money that is due is posted before the month closes', async () => {
@@ -106,13 +106,18 @@ describe("the family's calendar", () => {
     });
   });
 
-  test('at 00:30 on 1 March in Auckland, 1 March is accepted and February can be run', async () => {
+  test('at 00:30 on 1 March in Auckland, an entry dated 1 March is accepted', async () => {
     await createFamilyAt('2024-03-01T00:30:00+13:00', 'Pacific/Auckland');
     const { accepted } = await pushChanges(
       family,
       buildLodgement(savingsId, 100, { date: '2024-03-01' }),
     );
     expect(accepted).toHaveLength(1);
+  });
+
+  test('at 00:30 on 1 March in Auckland, February can be run', async () => {
+    await createFamilyAt('2024-03-01T00:30:00+13:00', 'Pacific/Auckland');
+
     expect((await postCommand('RUN', { month: '2024-02' })).status).toBe(200);
   });
 });
@@ -140,7 +145,7 @@ describe('after catching up', () => {
       { baseRate: 3, baseMinor: 50 },
       { baseRate: 3, baseMinor: 50 },
     ]);
-    expect(await pullBalance(family, savingsId)).toBe(20_100);
+    expect(await pullBalanceMinor(family, savingsId)).toBe(20_100);
   });
 
   test('an entry refused for a closed month can be sent as a correction, once', async () => {
@@ -152,7 +157,7 @@ describe('after catching up', () => {
     const first = await postCommand('CORRECT', { change });
 
     expect(await postCommand('CORRECT', { change })).toEqual(first);
-    expect(await pullBalance(family, savingsId)).toBe(20_000 + 50 + 17 + 50 + 50);
+    expect(await pullBalanceMinor(family, savingsId)).toBe(20_000 + 50 + 17 + 50 + 50);
   });
 
   test('a correction that would overdraw changes nothing', async () => {
@@ -162,6 +167,6 @@ describe('after catching up', () => {
       status: 422,
       reason: 'NOT_ENOUGH_MONEY',
     });
-    expect(await pullBalance(family, savingsId)).toBe(83);
+    expect(await pullBalanceMinor(family, savingsId)).toBe(83);
   });
 });

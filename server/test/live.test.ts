@@ -8,7 +8,7 @@ import { setUpTestServer } from './support/setUpTestServer';
 const CLOSE_CODES = { abnormal: 1006, messageTooBig: 1009, tryAgainLater: 1013 };
 
 /** Opens a socket and reads the nudge that confirms its token. */
-async function subscribe(client, options?) {
+async function openConfirmedSocket(client, options?) {
   const connection = await openLiveSocket(client, options);
   expect(await connection.readMessage()).toBe(LIVE_NUDGE);
   return connection;
@@ -26,8 +26,8 @@ describe('sockets', () => {
 
   test("a write nudges the family's sockets and no others", async () => {
     const [family, other] = await runConcurrently(2, () => server.createFamily());
-    const connection = await subscribe(family);
-    const otherConnection = await subscribe(await server.signIn(other.email));
+    const connection = await openConfirmedSocket(family);
+    const otherConnection = await openConfirmedSocket(await server.signIn(other.email));
 
     await family.addChild('Ava');
     otherConnection.socket.close();
@@ -38,7 +38,7 @@ describe('sockets', () => {
 
   test('a socket opened before Setup follows the new family', async () => {
     const user = await server.signIn();
-    const connection = await subscribe(user);
+    const connection = await openConfirmedSocket(user);
     const family = await createFamily(user);
     expect(await connection.readMessage()).toBe(LIVE_NUDGE);
     await family.addChild('Ava');
@@ -47,7 +47,7 @@ describe('sockets', () => {
 
   test.each(['/auth/session', '/family'])('DELETE %s closes the socket', async (path) => {
     const family = await server.createFamily();
-    const connection = await subscribe(family);
+    const connection = await openConfirmedSocket(family);
     await family.requestJson('DELETE', path);
     expect(await connection.closeCode).toBe(LIVE_UNAUTHORIZED_CODE);
   });
@@ -69,7 +69,7 @@ describe('sockets', () => {
 
   test("a socket beyond the session's limit is refused", async () => {
     const family = await server.createFamily();
-    await runConcurrently(2, () => subscribe(family));
+    await runConcurrently(2, () => openConfirmedSocket(family));
     expect(await (await openLiveSocket(family)).closeCode).toBe(CLOSE_CODES.tryAgainLater);
   });
 

@@ -1,3 +1,4 @@
+import { getAccessToken } from '../../dev/api/apiClient';
 import { buildLodgement, pushChanges } from '../../test/support/changes';
 import { openLiveSocket } from './support/openLiveSocket';
 import { setUpTestServer } from './support/setUpTestServer';
@@ -22,7 +23,7 @@ test('the most detailed log holds no code, token, address or note', async () => 
   const secrets = [
     family.email,
     await server.readCode(family.email),
-    family.headers.Authorization.replace('Bearer ', ''),
+    getAccessToken(family),
     family.headers['X-Forwarded-For'],
     'Tooth fairy',
   ];

@@ -1,5 +1,6 @@
 import { TABLE_NAMES } from '@bank/domain/bank/tables';
 import { pullResponseSchema } from '@bank/domain/protocol/sync';
+import { pairChildDevice } from '../../dev/api/familyMembers';
 import { buildLodgement, pullPage, pushChanges } from '../../test/support/changes';
 import { runConcurrently } from '../../test/support/runConcurrently';
 import { formatCursor, parseCursor } from '../src/sync/cursor';
@@ -77,7 +78,7 @@ test("a child's device pages past a sibling's rows", async () => {
     ...buildLodgements(25, await family.addChild('Ben')),
     ...buildLodgements(1, ava),
   );
-  const pages = await pullAllPages(await server.signInChild(family.id, ava.id));
+  const pages = await pullAllPages(await pairChildDevice(family, ava.id));
   expect(pages.flatMap((page) => page.transactions)).toMatchObject([
     { accountId: ava.savingsAccountId },
   ]);

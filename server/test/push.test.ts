@@ -4,7 +4,7 @@ import {
   buildChange,
   buildLodgement,
   buildWithdrawal,
-  pullBalance,
+  pullBalanceMinor,
   pushChanges,
 } from '../../test/support/changes';
 import { runConcurrently } from '../../test/support/runConcurrently';
@@ -60,7 +60,7 @@ test('a refused or malformed change does not block those behind it', async () =>
     'NOT_FOUND',
     'NOT_ENOUGH_MONEY',
   ]);
-  expect(await pullBalance(family, accountId)).toBe(500);
+  expect(await pullBalanceMinor(family, accountId)).toBe(500);
 });
 
 test('a rejection names the change, the row and the field', async () => {
@@ -76,7 +76,7 @@ describe('receipts', () => {
     const change = buildLodgement(accountId, 500);
     const responses = await runConcurrently(5, () => pushChanges(family, change, change));
     expect(responses.flatMap(({ accepted }) => accepted)).toHaveLength(10);
-    expect(await pullBalance(family, accountId)).toBe(500);
+    expect(await pullBalanceMinor(family, accountId)).toBe(500);
   });
 
   test('a repeated change keeps its refusal, although it would now succeed', async () => {
@@ -93,7 +93,7 @@ describe('receipts', () => {
     const { accepted } = await pushChanges(family, typo);
 
     expect(accepted[0].row.amountMinor).toBe(500);
-    expect(await pullBalance(family, accountId)).toBe(500);
+    expect(await pullBalanceMinor(family, accountId)).toBe(500);
   });
 
   test('a receipt holds the verdict and never the row', async () => {
@@ -113,7 +113,7 @@ describe('stored rows that a rule reads', () => {
       pushChanges(family, buildWithdrawal(accountId, 100)),
     );
     expect(responses.flatMap(({ accepted }) => accepted)).toHaveLength(5);
-    expect(await pullBalance(family, accountId)).toBe(0);
+    expect(await pullBalanceMinor(family, accountId)).toBe(0);
   });
 
   test('a spent lodgement cannot be deleted, although later money covers it', async () => {
@@ -145,8 +145,8 @@ describe('stored rows that a rule reads', () => {
     const transfer = buildWithdrawal(accountId, 300, { counterpartId: randomUUID() });
     await pushChanges(family, buildLodgement(accountId, 1000), transfer);
     await family.upsertRows('transactions', [{ id: transfer.row.id, amountMinor: 400 }]);
-    expect(await pullBalance(family, accountId)).toBe(600);
-    expect(await pullBalance(family, ava.savingsAccountId)).toBe(400);
+    expect(await pullBalanceMinor(family, accountId)).toBe(600);
+    expect(await pullBalanceMinor(family, ava.savingsAccountId)).toBe(400);
   });
 
   test('deleting a child deletes the whole history', async () => {
@@ -170,7 +170,7 @@ describe('stored rows that a rule reads', () => {
     const response = await pushChanges(family, buildLodgement(accountId, 100), edit);
 
     expect(listReasons(response)).toEqual(['LIMIT_REACHED']);
-    expect(await pullBalance(family, accountId)).toBe(200);
+    expect(await pullBalanceMinor(family, accountId)).toBe(200);
   });
 });
 
@@ -186,10 +186,10 @@ test('writes that wait for a locked family do not block another family', async (
 
   await other.addChild('Ben');
 
-  expect(await pullBalance(family, accountId)).toBe(0);
+  expect(await pullBalanceMinor(family, accountId)).toBe(0);
   await transaction.commit().execute();
   await waitingWrites;
-  expect(await pullBalance(family, accountId)).toBe(20);
+  expect(await pullBalanceMinor(family, accountId)).toBe(20);
 });
 
 test("another family's use of the same row id and changeId changes only its own rows", async () => {
@@ -220,5 +220,5 @@ test('an undo is accepted in a later batch than its delete', async () => {
   const { id } = original.row;
   await pushChanges(family, original, buildChange('transactions', { id, deleted: true }));
   await pushChanges(family, buildLodgement(accountId, 2000, { copyOfId: id }));
-  expect(await pullBalance(family, accountId)).toBe(2000);
+  expect(await pullBalanceMinor(family, accountId)).toBe(2000);
 });

@@ -51,16 +51,18 @@ describe.each(Object.entries(EXPECTED_ROWS))('a database saved at %s', (name, ex
     expect(pullResponseSchema.parse(await pullPage(owner))).toMatchObject(expectedRows);
   });
 
-  test('accepts new entries and keeps its closed month', async () => {
+  async function pushWithdrawal(date) {
     const [{ accountId }] = (await pullPage(owner)).interestRuns;
-    const response = await pushChanges(
-      owner,
-      buildWithdrawal(accountId, 1, { date: '2024-05-20' }),
-      buildWithdrawal(accountId, 1, { date: '2024-06-01' }),
-    );
-    expect(response).toMatchObject({
-      accepted: { length: 1 },
-      rejected: [{ reason: 'MONTH_CLOSED' }],
-    });
+    return pushChanges(owner, buildWithdrawal(accountId, 1, { date }));
+  }
+
+  test('keeps its closed month', async () => {
+    expect((await pushWithdrawal('2024-05-20')).rejected).toMatchObject([
+      { reason: 'MONTH_CLOSED' },
+    ]);
+  });
+
+  test('accepts new entries', async () => {
+    expect((await pushWithdrawal('2024-06-01')).accepted).toHaveLength(1);
   });
 });

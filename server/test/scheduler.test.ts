@@ -1,5 +1,10 @@
 import { HOUR_MS } from '@bank/domain/calendar/durations';
-import { buildLodgement, pullBalance, pullPage, pushChanges } from '../../test/support/changes';
+import {
+  buildLodgement,
+  pullBalanceMinor,
+  pullPage,
+  pushChanges,
+} from '../../test/support/changes';
 import { runConcurrently } from '../../test/support/runConcurrently';
 import { setUpTestServer } from './support/setUpTestServer';
 
@@ -127,9 +132,9 @@ describe('automatic interest', () => {
   test("pays a month three days after its end in the family's time zone", async () => {
     const { family, savingsAccountId } = await createSaver({ autoInterest: true });
     await runDueWorkAt('2024-07-03T23:59:59+01:00');
-    expect(await pullBalance(family, savingsAccountId)).toBe(10_000);
+    expect(await pullBalanceMinor(family, savingsAccountId)).toBe(10_000);
     await runDueWorkAt('2024-07-04T00:00:00+01:00');
-    expect(await pullBalance(family, savingsAccountId)).toBe(10_033);
+    expect(await pullBalanceMinor(family, savingsAccountId)).toBe(10_033);
   });
 
   test('does not at once close a month that a parent has reopened', async () => {

@@ -7,10 +7,9 @@ import {
   createLodgement,
   createWithdrawal,
   getBalance,
-  getGroup,
   openAccount,
 } from '../support/ledgerSteps';
-import { getButton, getField, getScreenTitle, getText } from '../support/locators';
+import { getButton, getField, getGroup, getScreenTitle, getText } from '../support/locators';
 import { generateEmail } from '../support/startBackend';
 
 const GREEN = 'rgb(67, 160, 71)';

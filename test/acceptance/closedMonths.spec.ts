@@ -1,16 +1,10 @@
 import { formatMonth } from '@bank/domain/calendar/formatDate';
+import { pullBalanceMinor } from '../support/changes';
 import { goOffline, goOnline } from '../support/device';
 import { getDayInPastMonth, getPastMonth } from '../support/familyCalendar';
 import { expect, test } from '../support/fixtures';
-import {
-  closeMonths,
-  createLodgement,
-  getBalance,
-  getGroup,
-  openAccount,
-  pullBalanceMinor,
-} from '../support/ledgerSteps';
-import { getButton, getField, getScreenTitle, getText } from '../support/locators';
+import { closeMonths, createLodgement, getBalance, openAccount } from '../support/ledgerSteps';
+import { getButton, getField, getGroup, getScreenTitle, getText } from '../support/locators';
 
 test('reopening a month takes back its interest and unlocks its entries', async ({
   family,
@@ -35,7 +29,7 @@ test('reopening a month takes back its interest and unlocks its entries', async 
   await expect(getButton(page, 'Save')).toBeEnabled();
 });
 
-test('Recalculate mends a month that was calculated out of order', async ({
+test('Recalculate corrects a month that was calculated out of order', async ({
   family,
   openDevice,
 }) => {

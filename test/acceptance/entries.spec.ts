@@ -2,19 +2,14 @@ import { addDays } from '@bank/domain/calendar/day';
 import { formatDay } from '@bank/domain/calendar/formatDate';
 import type { Locator } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { pullBalanceMinor } from '../support/changes';
 import { getDayInPastMonth, getToday } from '../support/familyCalendar';
 import { expect, test } from '../support/fixtures';
-import {
-  createLodgement,
-  createWithdrawal,
-  getBalance,
-  openAccount,
-  pullBalanceMinor,
-} from '../support/ledgerSteps';
+import { createLodgement, createWithdrawal, getBalance, openAccount } from '../support/ledgerSteps';
 import { getButton, getField, getScreenTitle, getText } from '../support/locators';
 
 /** Dispatches both clicks in one task, before React can disable the button. */
-async function doubleTap(button: Locator) {
+async function doubleTapButton(button: Locator) {
   await button.evaluate((element: HTMLElement) => {
     element.click();
     element.click();
@@ -61,7 +56,7 @@ test('a double tap on Save makes one entry', async ({ family, openDevice }) => {
   await getButton(page, 'Lodge').click();
   await getField(page, 'Amount').fill('5');
 
-  await doubleTap(getButton(page, 'Save'));
+  await doubleTapButton(getButton(page, 'Save'));
 
   await expect(getBalance(page)).toHaveText('€5.00');
   await expect(getText(page, 'Waiting to be sent')).toBeHidden();
@@ -75,7 +70,7 @@ test('a double tap on Post interest posts once', async ({ family, openDevice }) 
   await getButton(page, 'Run monthly interest').click();
   await expect(getButton(page, 'Post interest')).toBeEnabled();
 
-  await doubleTap(getButton(page, 'Post interest'));
+  await doubleTapButton(getButton(page, 'Post interest'));
 
   await expect(getScreenTitle(page)).toHaveText('Interest posted');
   expect(await pullBalanceMinor(family, savingsAccountId)).toBe(10033);

@@ -6,7 +6,7 @@ import { startTestServer, type TestServer } from '../../server/test/support/star
 import { goOffline, goOnline, openDevice } from '../support/device';
 import { getButton, getField, getScreenTitle, getText } from '../support/locators';
 
-const DAD_EMAIL = 'dad@example.com';
+const SECOND_PARENT_EMAIL = 'dad@example.com';
 
 // The server runs in this process, so that the test can move its clock through the week.
 let server: TestServer;
@@ -66,55 +66,55 @@ test('two parents and a child share a bank for a week, on three devices', async 
     (await family.pullRows('transactions')).filter((row) => row.note === note);
 
   server.sentCodes.length = 0;
-  const mum = await openDevice(browser, backend, { email: family.email });
+  const owner = await openDevice(browser, backend, { email: family.email });
   const tablet = await openDevice(browser, backend);
 
-  const dad = await test.step('Monday: Mum invites Dad, who says yes', async () => {
-    await pressButtons(mum, 'Settings', /^Grown-ups/, 'Invite a grown-up');
-    await getField(mum, 'E-mail').fill(DAD_EMAIL);
-    await pressButtons(mum, 'Send invitation');
-    await expect(getText(mum, 'Expires on 24 Jun 2024')).toBeVisible();
+  const secondParent = await test.step('Monday: the owner invites a second parent', async () => {
+    await pressButtons(owner, 'Settings', /^Grown-ups/, 'Invite a grown-up');
+    await getField(owner, 'E-mail').fill(SECOND_PARENT_EMAIL);
+    await pressButtons(owner, 'Send invitation');
+    await expect(getText(owner, 'Expires on 24 Jun 2024')).toBeVisible();
 
-    const page = await openDevice(browser, backend, { email: DAD_EMAIL });
+    const page = await openDevice(browser, backend, { email: SECOND_PARENT_EMAIL });
     await pressButtons(page, 'Join this bank');
     await expect(getButton(page, /^Ava, total/)).toBeVisible();
-    await expect(getText(mum, 'Expires on')).toBeHidden();
+    await expect(getText(owner, 'Expires on')).toBeHidden();
     return page;
   });
-  const startDay = (day: string) => advanceToDay(day, family, [mum, dad, tablet]);
+  const startDay = (day: string) => advanceToDay(day, family, [owner, secondParent, tablet]);
 
-  await test.step("Monday: Mum lists a job, and connects Ava's tablet by its link", async () => {
-    await pressButtons(mum, 'Back', /^Jobs/, 'Add job');
-    await getField(mum, 'Job').fill('Dishes');
-    await getField(mum, 'Amount').fill('1.50');
-    await pressButtons(mum, 'Save');
-    await expect(getScreenTitle(mum)).toHaveText('Jobs');
-    await pressButtons(mum, 'Back', /^Devices/, "Connect a child's device", 'Ava');
+  await test.step("Monday: the owner adds a job, and pairs Ava's tablet by its link", async () => {
+    await pressButtons(owner, 'Back', /^Jobs/, 'Add job');
+    await getField(owner, 'Job').fill('Dishes');
+    await getField(owner, 'Amount').fill('1.50');
+    await pressButtons(owner, 'Save');
+    await expect(getScreenTitle(owner)).toHaveText('Jobs');
+    await pressButtons(owner, 'Back', /^Devices/, "Connect a child's device", 'Ava');
 
-    const code = await mum.getByTestId('pairing-code').innerText();
+    const code = await owner.getByTestId('pairing-code').innerText();
     await tablet.goto(createPairingLink(server.url, code.replaceAll('-', '')));
     await expect(getField(tablet, 'Code')).toHaveValue(code);
     await pressButtons(tablet, 'Connect');
     await expect(getScreenTitle(tablet)).toHaveText('Hi, Ava');
-    await expect(getText(mum, "Ava's device is connected")).toBeVisible();
-    await pressButtons(mum, 'Done', 'Back', 'Back');
+    await expect(getText(owner, "Ava's device is connected")).toBeVisible();
+    await pressButtons(owner, 'Done', 'Back', 'Back');
   });
 
-  await test.step("Tuesday: Ava's Done and Dad's offline tick pay once", async () => {
+  await test.step("Tuesday: Ava's Done and a parent's offline Pay pay once", async () => {
     await startDay('2024-06-18');
-    await pressButtons(dad, 'Settings', /^Jobs/);
-    await expect(getButton(dad, 'Pay for Dishes')).toBeVisible();
-    await goOffline(dad);
-    await pressButtons(dad, 'Pay for Dishes', 'Ava', 'Back', 'Back');
+    await pressButtons(secondParent, 'Settings', /^Jobs/);
+    await expect(getButton(secondParent, 'Pay for Dishes')).toBeVisible();
+    await goOffline(secondParent);
+    await pressButtons(secondParent, 'Pay for Dishes', 'Ava', 'Back', 'Back');
     await pressButtons(tablet, /^Jobs/, 'Done: Dishes');
-    await pressButtons(mum, 'Approve Dishes for Ava');
+    await pressButtons(owner, 'Approve Dishes for Ava');
     await expect(getText(tablet, 'Paid. Well done!')).toBeVisible();
 
-    await Promise.all([dad.waitForResponse(/\/sync$/), goOnline(dad)]);
+    await Promise.all([secondParent.waitForResponse(/\/sync$/), goOnline(secondParent)]);
     expect(await listEntries('Dishes')).toMatchObject([{ amountMinor: 150, date: '2024-06-18' }]);
   });
 
-  await test.step('Wednesday: Ava asks offline, and Dad declines with a note', async () => {
+  await test.step('Wednesday: Ava asks offline, and a parent declines with a note', async () => {
     await startDay('2024-06-19');
     await goOffline(tablet);
     await pressButtons(tablet, 'Back', /^Ask/);
@@ -122,9 +122,9 @@ test('two parents and a child share a bank for a week, on three devices', async 
     await expect(getText(tablet, 'Sends when you are online')).toBeVisible();
     await goOnline(tablet);
 
-    await pressButtons(dad, 'Decline Sweets for Ava');
-    await getField(dad, 'Note').fill('Not before dinner');
-    await pressButtons(dad, 'Decline');
+    await pressButtons(secondParent, 'Decline Sweets for Ava');
+    await getField(secondParent, 'Note').fill('Not before dinner');
+    await pressButtons(secondParent, 'Decline');
     await expect(getText(tablet, 'Not before dinner')).toBeVisible();
     expect(await listEntries('Sweets')).toEqual([]);
   });
@@ -132,12 +132,12 @@ test('two parents and a child share a bank for a week, on three devices', async 
   await test.step('Thursday: both parents approve offline, and it is paid once', async () => {
     await startDay('2024-06-20');
     await askToSpend(tablet, '4', 'Comic');
-    for (const parent of [dad, mum]) {
+    for (const parent of [secondParent, owner]) {
       await expect(getText(parent, 'Ava asks to spend €4.00')).toBeVisible();
       await goOffline(parent);
       await pressButtons(parent, 'Approve Comic for Ava');
     }
-    for (const parent of [dad, mum]) {
+    for (const parent of [secondParent, owner]) {
       await expect(getButton(parent, /^Ava, total €7.50/)).toBeVisible();
       const [push] = await Promise.all([parent.waitForResponse(/\/sync$/), goOnline(parent)]);
       expect((await push.json()).rejected).toEqual([]);
@@ -151,30 +151,30 @@ test('two parents and a child share a bank for a week, on three devices', async 
     await expect(getText(tablet, 'You have €10.00 in Everyday.')).toBeVisible();
     await getField(tablet, 'How much?').fill('6');
     await pressButtons(tablet, 'Ask');
-    await pressButtons(mum, 'Approve €6.00 for Ava', /^Ava, total/);
-    await expect(getButton(mum, /^Savings/)).toContainText('€6.00');
-    await pressButtons(mum, 'Back');
+    await pressButtons(owner, 'Approve €6.00 for Ava', /^Ava, total/);
+    await expect(getButton(owner, /^Savings/)).toContainText('€6.00');
+    await pressButtons(owner, 'Back');
   });
 
-  await test.step('Sunday: Mum removes Dad, whose device clears the bank on contact', async () => {
+  await test.step('Sunday: the device of a removed parent clears the bank on contact', async () => {
     await startDay('2024-06-23');
-    expect(await readStorage(dad)).toContain('Maple Bank');
-    await goOffline(dad);
-    await pressButtons(mum, 'Settings', /^Grown-ups/, 'Remove dad', 'Remove');
-    await expect(getText(mum, DAD_EMAIL)).toBeHidden();
+    expect(await readStorage(secondParent)).toContain('Maple Bank');
+    await goOffline(secondParent);
+    await pressButtons(owner, 'Settings', /^Grown-ups/, 'Remove dad', 'Remove');
+    await expect(getText(owner, SECOND_PARENT_EMAIL)).toBeHidden();
 
-    await goOnline(dad);
-    await expect(getButton(dad, 'Send code')).toBeVisible();
-    await expect.poll(() => readStorage(dad)).not.toMatch(/Maple Bank|Benjamin|Birthday/);
+    await goOnline(secondParent);
+    await expect(getButton(secondParent, 'Send code')).toBeVisible();
+    await expect.poll(() => readStorage(secondParent)).not.toMatch(/Maple Bank|Benjamin|Birthday/);
   });
 
-  await test.step("Sunday: Dad's entry keeps his name", async () => {
-    await pressButtons(mum, 'Back', 'Back', /^Ava, total/, /^Everyday/);
-    await expect(getText(mum, 'by dad')).toBeVisible();
+  await test.step("Sunday: the removed parent's entry keeps its author", async () => {
+    await pressButtons(owner, 'Back', 'Back', /^Ava, total/, /^Everyday/);
+    await expect(getText(owner, 'by dad')).toBeVisible();
   });
 
   await test.step('Monday: the weekly job is open again', async () => {
-    await advanceToDay('2024-06-24', family, [mum, tablet]);
+    await advanceToDay('2024-06-24', family, [owner, tablet]);
     await pressButtons(tablet, 'Back', /^Jobs/);
     await expect(getButton(tablet, 'Done: Dishes')).toBeVisible();
   });

@@ -2,6 +2,7 @@ import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { goOffline, goOnline, signInOnPage, waitForServiceWorker } from '../support/device';
 import { expect, test as baseTest } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 import { BUILD_DIRECTORY, startBuiltServer } from '../support/startBuiltServer';
 
 const MAX_FIRST_VISIT_BYTES = 280_000;
@@ -43,15 +44,15 @@ async function downloadUpdate(page: Page) {
 }
 
 async function fillChildName(page: Page, name: string) {
-  await page.getByRole('button', { name: 'Add child' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getButton(page, 'Add child').click();
+  await getField(page, 'Name').fill(name);
 }
 
 test('the first visit stays within its download budget and precaches nothing', async ({
   openDevice,
 }) => {
   const page = await openDevice();
-  await page.getByRole('button', { name: 'Send code' }).waitFor();
+  await getButton(page, 'Send code').waitFor();
   await page.waitForLoadState('networkidle');
 
   const byteCount = await page.evaluate(() =>
@@ -110,7 +111,7 @@ test('a screen that was never visited opens with no connection', async ({ family
   const response = await page.goto('/settings');
 
   expect(response.fromServiceWorker()).toBe(true);
-  await expect(page.getByRole('textbox', { name: 'Bank name' })).toHaveValue('Maple Bank');
+  await expect(getField(page, 'Bank name')).toHaveValue('Maple Bank');
 });
 
 test('an update waits while another window has a half-filled form', async ({
@@ -129,7 +130,7 @@ test('an update waits while another window has a half-filled form', async ({
   await secondPage.getByText('Add your first child').waitFor();
 
   await expect(secondPage.locator(NEXT_VERSION_SELECTOR)).toHaveCount(0);
-  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Av');
+  await expect(getField(page, 'Name')).toHaveValue('Av');
 });
 
 test('an update takes over on reload and keeps the outbox', async ({
@@ -143,8 +144,8 @@ test('an update takes over on reload and keeps the outbox', async ({
   await deployment.deployNextVersion();
   await downloadUpdate(page);
   await goOffline(page);
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).waitFor({ state: 'hidden' });
+  await getButton(page, 'Save').click();
+  await getField(page, 'Name').waitFor({ state: 'hidden' });
 
   await page.reload({ waitUntil: 'commit' });
   await expect(page.locator(NEXT_VERSION_SELECTOR)).toBeAttached();

@@ -5,7 +5,7 @@ import { getButton, getField } from '../support/locators';
 const MAX_TAB_COUNT = 20;
 
 /** Presses Tab until `control` has the focus. */
-async function tabTo(control: Locator) {
+async function tabToControl(control: Locator) {
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
     if (await control.evaluate((element) => element === document.activeElement)) break;
     await control.page().keyboard.press('Tab');
@@ -14,7 +14,7 @@ async function tabTo(control: Locator) {
 }
 
 async function pressByKeyboard(control: Locator) {
-  await tabTo(control);
+  await tabToControl(control);
   await control.page().keyboard.press('Enter');
 }
 
@@ -40,7 +40,7 @@ test('a radio group is one tab stop, and arrow keys select in it', async ({
   const page = await openDevice({ email: family.email });
   await getButton(page, 'Add child').click();
   const selectedRadio = page.getByRole('radio', { checked: true });
-  await tabTo(selectedRadio);
+  await tabToControl(selectedRadio);
 
   await page.keyboard.press('ArrowLeft');
   await expect(selectedRadio).toHaveAccessibleName('Brown');

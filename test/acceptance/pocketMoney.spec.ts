@@ -1,9 +1,9 @@
 import { addDays } from '@bank/domain/calendar/day';
 import { formatDay } from '@bank/domain/calendar/formatDate';
+import { pullBalanceMinor } from '../support/changes';
 import { getDayInPastMonth, getPastMonth, getToday } from '../support/familyCalendar';
 import { expect, test } from '../support/fixtures';
-import { getGroup, pullBalanceMinor } from '../support/ledgerSteps';
-import { getButton, getField, getText } from '../support/locators';
+import { getButton, getField, getGroup, getText } from '../support/locators';
 
 test('back pay is previewed and posted, but never in a closed month', async ({
   family,

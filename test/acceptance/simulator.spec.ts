@@ -2,8 +2,8 @@ import { handOver } from '../support/childView';
 import { goOffline } from '../support/device';
 import { getDayInPastMonth, getPastMonth, getToday } from '../support/familyCalendar';
 import { expect, test } from '../support/fixtures';
-import { closeMonths, createLodgement, getGroup } from '../support/ledgerSteps';
-import { getButton, getField, getText } from '../support/locators';
+import { closeMonths, createLodgement } from '../support/ledgerSteps';
+import { getButton, getField, getGroup, getText } from '../support/locators';
 
 /** €100 at 10% a month for the last two months: €10 and a €0.08 bonus, and then €11.01. */
 async function seedGrownSavings(family) {
@@ -31,7 +31,7 @@ function getSlider(page, name) {
   return page.getByRole('slider', { name });
 }
 
-async function swipeOver(locator, { deltaX, deltaY }) {
+async function swipeOverControl(locator, { deltaX, deltaY }) {
   const session = await locator.page().context().newCDPSession(locator.page());
   const box = await locator.boundingBox();
   const start = { x: box.x + box.width / 2, y: box.y + box.height * 0.7 };
@@ -125,9 +125,9 @@ test('a touch that scrolls the page moves no slider and no read-out', async ({
   for (const name of ['Chart of my Savings', 'I save each week']) {
     const control = getSlider(page, name);
     const initialValue = await control.getAttribute('aria-valuenow');
-    await swipeOver(control, { deltaX: 4, deltaY: -50 });
+    await swipeOverControl(control, { deltaX: 4, deltaY: -50 });
     await expect(control).toHaveAttribute('aria-valuenow', initialValue);
-    await swipeOver(control, { deltaX: -60, deltaY: 4 });
+    await swipeOverControl(control, { deltaX: -60, deltaY: 4 });
     await expect(control).not.toHaveAttribute('aria-valuenow', initialValue);
   }
 });

@@ -1,17 +1,12 @@
 import { addDays } from '@bank/domain/calendar/day';
 import { formatMonth } from '@bank/domain/calendar/formatDate';
 import type { Page } from '@playwright/test';
+import { pullBalanceMinor } from '../support/changes';
 import { goOffline, goOnline } from '../support/device';
 import { getDayInPastMonth, getPastMonth, getToday } from '../support/familyCalendar';
 import { expect, test } from '../support/fixtures';
-import {
-  closeMonths,
-  createLodgement,
-  getGroup,
-  openAccount,
-  pullBalanceMinor,
-} from '../support/ledgerSteps';
-import { getButton, getField, getScreenTitle, getText } from '../support/locators';
+import { closeMonths, createLodgement, openAccount } from '../support/ledgerSteps';
+import { getButton, getField, getGroup, getScreenTitle, getText } from '../support/locators';
 import { startBuiltServer } from '../support/startBuiltServer';
 
 /** Counts the taps that the page receives from Home on. Returns a function that reads the count. */

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { createTestDatabase } from '../support/createTestDatabase';
 import { buildLodgement, pullPage, pushChanges } from '../support/changes';
 import { readLedger } from './readLedger';
-import { connectTo, setUpCluster } from '../support/setUpCluster';
+import { connectToServer, setUpCluster } from '../support/setUpCluster';
 
 const cluster = setUpCluster();
 let restoredDatabase;
@@ -30,7 +30,7 @@ beforeAll(async () => {
     ['--no-owner', '--single-transaction', `--dbname=${restoredDatabase.url}`],
     { input: backup },
   );
-  client = connectTo(
+  client = connectToServer(
     await cluster.startServer({ databaseUrl: restoredDatabase.url }),
     created.family,
   );

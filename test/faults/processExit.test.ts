@@ -3,13 +3,13 @@ import { buildLodgement, pushChanges } from '../support/changes';
 import { waitUntil } from '../support/waitUntil';
 import { blockWrites } from './blockWrites';
 import { readLedger } from './readLedger';
-import { connectTo, setUpCluster } from '../support/setUpCluster';
+import { connectToServer, setUpCluster } from '../support/setUpCluster';
 
 const cluster = setUpCluster();
-let survivor;
+let secondServer;
 
 beforeAll(async () => {
-  survivor = await cluster.startServer();
+  secondServer = await cluster.startServer();
 });
 
 test('SIGKILL amid writes loses nothing acknowledged, and retries double nothing', async () => {
@@ -27,7 +27,7 @@ test('SIGKILL amid writes loses nothing acknowledged, and retries double nothing
   }
   await Promise.allSettled(Array.from({ length: 8 }, sendUntilFailure));
 
-  const client = connectTo(survivor, family);
+  const client = connectToServer(secondServer, family);
   expect(acknowledgedIds.length).toBeGreaterThanOrEqual(30);
   expect(acknowledgedIds.length).toBeLessThan(changes.length);
   expect((await readLedger(client)).transactionIds).toEqual(
@@ -51,7 +51,7 @@ test('SIGKILL inside a transaction leaves no part of the write', async () => {
   await block.release();
   await failure;
 
-  const client = connectTo(survivor, family);
+  const client = connectToServer(secondServer, family);
   const next = buildLodgement(accountId, 7);
   await pushChanges(client, next);
   expect(await readLedger(client)).toEqual({ transactionIds: [next.row.id], balanceMinor: 7 });
@@ -77,5 +77,5 @@ test('SIGTERM finishes the request in flight, closes sockets and exits with code
 
   expect((await response).accepted).toHaveLength(1);
   expect(await exitCode).toBe(0);
-  expect((await readLedger(connectTo(survivor, family))).balanceMinor).toBe(100);
+  expect((await readLedger(connectToServer(secondServer, family))).balanceMinor).toBe(100);
 });

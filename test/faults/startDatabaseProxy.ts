@@ -16,19 +16,20 @@ export async function startDatabaseProxy(databaseUrl: string) {
   const proxy = createServer({ noDelay: true }, (client) => {
     if (isCut) return client.destroy();
     const upstream = connectToDatabase(new URL(databaseUrl));
-    function closeBoth() {
+    function closeSockets() {
       clients.delete(client);
       client.destroy();
       upstream.destroy();
     }
     clients.add(client);
-    for (const socket of [client, upstream]) socket.on('error', closeBoth).on('close', closeBoth);
+    for (const socket of [client, upstream])
+      socket.on('error', closeSockets).on('close', closeSockets);
 
     client.pipe(upstream);
     upstream.on('data', (chunk) => {
       if (dropsCommitReply && chunk.includes('COMMIT')) {
         dropsCommitReply = false;
-        closeBoth();
+        closeSockets();
       } else {
         client.write(chunk);
       }

@@ -6,7 +6,7 @@ import { generateEmail } from '../support/startBackend';
 import { waitUntil } from '../support/waitUntil';
 import { blockWrites } from './blockWrites';
 import { readLedger } from './readLedger';
-import { connectTo, setUpCluster } from '../support/setUpCluster';
+import { connectToServer, setUpCluster } from '../support/setUpCluster';
 
 const cluster = setUpCluster();
 let servers;
@@ -25,7 +25,7 @@ beforeEach(async () => {
 
 function sendToBothProcesses(requestCount, sendRequest) {
   return runConcurrently(requestCount, (index) =>
-    sendRequest(connectTo(servers[index % 2], family)),
+    sendRequest(connectToServer(servers[index % 2], family)),
   );
 }
 
@@ -50,14 +50,14 @@ test('simultaneous interest runs pay the month once', async () => {
 test('a write on one process nudges a socket on the other', async () => {
   const connection = await openLiveSocket(family);
   await connection.readMessage();
-  await pushChanges(connectTo(servers[1], family), buildLodgement(accountId, 100));
+  await pushChanges(connectToServer(servers[1], family), buildLodgement(accountId, 100));
   expect(await connection.readMessage()).toBe(LIVE_NUDGE);
 });
 
 test('signing out on one process closes the socket on the other', async () => {
   const connection = await openLiveSocket(family);
   await connection.readMessage();
-  await connectTo(servers[1], family).requestJson('DELETE', '/auth/session');
+  await connectToServer(servers[1], family).requestJson('DELETE', '/auth/session');
   expect(await connection.closeCode).toBe(LIVE_UNAUTHORIZED_CODE);
 });
 

@@ -18,7 +18,7 @@ const DEVICE_PROFILES: DeviceProfile[] = [
 ];
 
 /** Breaks a mechanism from the outside, after each request that the server handles. */
-export type Sabotage = (world: World, request: HttpRequest, response: HttpResponse) => unknown;
+export type BugInjector = (world: World, request: HttpRequest, response: HttpResponse) => unknown;
 
 /** The state of one episode: one family, its devices, the network and the model. */
 export class World {
@@ -33,7 +33,7 @@ export class World {
   constructor(
     readonly server: SimulationServer,
     seed: number,
-    sabotage?: Sabotage,
+    injectBug?: BugInjector,
   ) {
     this.random = new Random(seed);
     this.pairedChildId = this.random.createId();
@@ -48,7 +48,7 @@ export class World {
     this.network = new SimulatedNetwork(this.random, async (request) => {
       const response = await server.handleRequest(request);
       this.observer.observeExchange(request, response, this.getNowMs());
-      await sabotage?.(this, request, response);
+      await injectBug?.(this, request, response);
       return response;
     });
     this.devices = DEVICE_PROFILES.map((profile) => new SimulatedDevice(profile, this));

@@ -187,7 +187,7 @@ export const EDIT_GENERATORS = {
     }),
   editJob: (user) => updateAnyRow(user, 'jobs', pickAmount(user, 500)),
   deleteJob: (user) => updateAnyRow(user, 'jobs', { deleted: true }),
-  tickJob: (user) => pickJobEdit(user, createJobPaymentEdit),
+  payJob: (user) => pickJobEdit(user, createJobPaymentEdit),
   reportJobDone: (user) => pickJobEdit(user, createJobDoneEdit),
 
   addRequest(user) {

@@ -7,7 +7,7 @@ import { checkExpectedRows } from './model/checkExpectedRows';
 import { checkLedgers, checkSummaries } from './model/checkLedgers';
 import { runStep } from './runStep';
 import type { SimulationServer } from './startSimulationServer';
-import { type Sabotage, World } from './World';
+import { type BugInjector, World } from './World';
 
 export const STEPS_PER_EPISODE = 2000;
 
@@ -67,7 +67,7 @@ async function setUpFamily(world: World): Promise<void> {
 }
 
 /** Ends every fault. Users only sign in and retry a failed start; the engines do the rest unprompted. */
-async function recover(world: World): Promise<void> {
+async function endAllFaults(world: World): Promise<void> {
   for (const device of world.devices) {
     device.writesUntilKill = Infinity;
     device.operationsUntilFailure = Infinity;
@@ -116,10 +116,13 @@ async function checkFinalState(world: World): Promise<void> {
 export async function runEpisode(
   server: SimulationServer,
   seed: number,
-  { stepCount = STEPS_PER_EPISODE, sabotage }: { stepCount?: number; sabotage?: Sabotage } = {},
+  {
+    stepCount = STEPS_PER_EPISODE,
+    injectBug,
+  }: { stepCount?: number; injectBug?: BugInjector } = {},
 ) {
   await server.clearDatabase();
-  const world = new World(server, seed, sabotage);
+  const world = new World(server, seed, injectBug);
   let stepNumber = 0;
   try {
     await setUpFamily(world);
@@ -129,7 +132,7 @@ export async function runEpisode(
       for (const device of world.devices) checkSavedChangesAreKept(device);
       if (stepNumber % STEPS_PER_LEDGER_CHECK === 0) await checkServer(world);
     }
-    await recover(world);
+    await endAllFaults(world);
     await checkFinalState(world);
     return world.trace;
   } catch (error) {

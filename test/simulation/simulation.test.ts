@@ -3,7 +3,7 @@ import { runEpisode } from './runEpisode';
 import { ENVIRONMENT_EVENTS } from './runStep';
 import { NETWORK_EVENT_NAMES } from './SimulatedNetwork';
 import { type SimulationServer, startSimulationServer } from './startSimulationServer';
-import type { Sabotage } from './World';
+import type { BugInjector } from './World';
 
 const SEEDS = [1, 2, 3];
 /** The ids of runs and imports, which the server chooses without the seed. */
@@ -51,23 +51,25 @@ test('a seed replays the same events', async () => {
 });
 
 describe('the simulation fails', () => {
-  async function runSabotaged(sabotage: Sabotage) {
-    for (const seed of SEEDS) await runEpisode(server, seed, { sabotage });
+  async function runWithInjectedBug(injectBug: BugInjector) {
+    for (const seed of SEEDS) await runEpisode(server, seed, { injectBug });
   }
 
   test('when receipts are ignored', async () => {
     const deleteReceipts = () => server.db.deleteFrom('receipts').execute();
-    await expect(runSabotaged(deleteReceipts)).rejects.toThrow(/^Simulation failed with seed=\d+/);
+    await expect(runWithInjectedBug(deleteReceipts)).rejects.toThrow(
+      /^Simulation failed with seed=\d+/,
+    );
   });
 
   test('when the outbox is trimmed before the rows are stored', async () => {
-    const trimOnAcceptance: Sabotage = (world, _request, response) => {
+    const trimOnAcceptance: BugInjector = (world, _request, response) => {
       for (const { changeId } of JSON.parse(response.body || '{}').accepted ?? []) {
         for (const device of world.devices)
           device.hardware.disk.delete(device.findStoredKey(changeId));
       }
     };
-    await expect(runSabotaged(trimOnAcceptance)).rejects.toThrow(
+    await expect(runWithInjectedBug(trimOnAcceptance)).rejects.toThrow(
       /seed=\d+ .* A saved change is missing/,
     );
   });

@@ -33,7 +33,7 @@ const PARENT_WEIGHTS = {
   addJob: 1.2,
   editJob: 0.6,
   deleteJob: 0.5,
-  tickJob: 3,
+  payJob: 3,
   decideRequest: 6,
   postInterest: 5,
   correctEntry: 2.5,

@@ -32,7 +32,7 @@ export function pullPage(client: ApiClient, since?: string) {
   return client.requestJson<PullResponse>('GET', since ? `/sync?since=${since}` : '/sync');
 }
 
-export async function pullBalance(family: FamilyClient, accountId: string) {
+export async function pullBalanceMinor(family: FamilyClient, accountId: string) {
   const accounts = await family.pullRows('accounts');
   return accounts.find(({ id }) => id === accountId)?.balanceMinor;
 }

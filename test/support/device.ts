@@ -1,5 +1,6 @@
 import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import { PHONE_OPTIONS } from './chromium';
+import { getButton, getField } from './locators';
 import { generateProxyHeaders, type Backend } from './startBackend';
 import type { Inbox } from './startInbox';
 
@@ -10,11 +11,11 @@ export interface DeviceOptions extends BrowserContextOptions {
 
 /** Completes the Sign-in screen with the code that arrives by e-mail. */
 export async function signInOnPage(page: Page, inbox: Inbox, email: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'E-mail', exact: true }).fill(email);
-  await page.getByRole('button', { name: 'Send code', exact: true }).click();
-  const codeField = page.getByRole('textbox', { name: 'Code', exact: true });
+  await getField(page, 'E-mail').fill(email);
+  await getButton(page, 'Send code').click();
+  const codeField = getField(page, 'Code');
   await codeField.fill(await inbox.readCode(email));
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getButton(page, 'Sign in').click();
   await codeField.waitFor({ state: 'hidden' });
 }
 

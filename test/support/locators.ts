@@ -10,6 +10,10 @@ export function getField(scope: Scope, name: string): Locator {
   return scope.getByRole('textbox', { name, exact: true });
 }
 
+export function getGroup(page: Page, name: string): Locator {
+  return page.getByRole('group', { name, exact: true });
+}
+
 export function getScreenTitle(page: Page): Locator {
   return page.getByRole('heading', { level: 1 });
 }

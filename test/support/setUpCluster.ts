@@ -52,6 +52,6 @@ export function setUpCluster() {
 }
 
 /** Returns a client with the session of `client` that sends its requests to `server`. */
-export function connectTo(server: BuiltServer, client: ApiClient): ApiClient {
+export function connectToServer(server: BuiltServer, client: ApiClient): ApiClient {
   return createApiClient(server.url, client.headers);
 }

@@ -1,15 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createJsonResponse } from '../support/createHttpAdapter';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
-const seed = (server) => server.addChild('Ava');
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+const seedChild = (server) => server.addChild('Ava');
 
 test('a statement goes to the share sheet as a named page', async () => {
-  const { device } = await renderApp({ seed });
+  const { device } = await renderApp({ seed: seedChild });
   await pressButton(/^Ava/);
   await pressButton(/^Statement/);
   await pressButton('Share');
@@ -22,7 +19,7 @@ test('a statement goes to the share sheet as a named page', async () => {
 });
 
 test("a picked file's bytes go to the server, whose question is shown", async () => {
-  const { server, device } = await renderApp({ seed });
+  const { server, device } = await renderApp({ seed: seedChild });
   const bytes = new ArrayBuffer(8);
   const problem = { line: 2, message: 'Day or month?', option: 'dateOrder' };
   const reading = {

@@ -30,9 +30,14 @@ function createRequestEdit(client, childId, fields = {}) {
 }
 
 describe('while locked', () => {
-  test("the bank holds no sibling's rows and no parent's address", async () => {
+  test("the bank holds no sibling's rows", async () => {
     const { client } = await setUpLockedDevice();
     expect(listChildNames(client)).toEqual(['Ava']);
+  });
+
+  test("the bank holds no parent's address", async () => {
+    const { client } = await setUpLockedDevice();
+
     expect(client.store.getState().bank.members.listAll()).toEqual([]);
   });
 

@@ -34,9 +34,15 @@ test.each([
   expect(listLedgers(state.bank)[1].account.balanceMinor).toBe(12_033);
 });
 
-test('a version 1 store keeps its child lock and preferences', async () => {
-  const { actor, preferences } = (await openStoreOffline(storeVersion1)).store.getState();
+test('a version 1 store keeps its child lock', async () => {
+  const { actor } = (await openStoreOffline(storeVersion1)).store.getState();
+
   expect(actor.role).toBe('CHILD');
+});
+
+test('a version 1 store keeps its preferences', async () => {
+  const { actor, preferences } = (await openStoreOffline(storeVersion1)).store.getState();
+
   expect(preferences).toEqual(new Set([`simpleMode/${actor.id}`]));
 });
 

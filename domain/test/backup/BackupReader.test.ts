@@ -4,12 +4,11 @@ import { BackupReader } from '../../src/backup/BackupReader';
 import { selectBackupRows } from '../../src/backup/selectBackupRows';
 import { EMPTY_BANK, putRows } from '../../src/bank/bank';
 import { TABLE_NAMES } from '../../src/bank/tables';
-import { decideChange } from '../../src/changes/decideChange';
 import { isRefusal } from '../../src/changes/refusal';
 import { getJobPaymentId, getJobRequestId } from '../../src/jobs/job';
 import { getNewScheduleId } from '../../src/schedules/scheduleRule';
-import { buildChange, editArbitrary } from '../support/randomEdits';
-import { createId, OWNER, TestBank } from '../support/TestBank';
+import { applyEdits, editArbitrary } from '../support/randomEdits';
+import { createId, TestBank } from '../support/TestBank';
 
 function selectTables({ bank }: TestBank) {
   const selectTable = (table) => [table, selectBackupRows(table, bank[table].listAll(), bank)];
@@ -55,12 +54,9 @@ test('any bank that the rules can produce is restored with the same live rows', 
   const property = fc.property(editsArbitrary, editsArbitrary, (earlierEdits, laterEdits) => {
     const family = new TestBank();
     family.addChild('Ben');
-    const context = { actor: OWNER, nowMs: family.nowMs };
-    const applyEdit = (edit) =>
-      family.applyDecision(decideChange(family.bank, buildChange(family, edit), context));
-    earlierEdits.forEach(applyEdit);
+    applyEdits(family, earlierEdits);
     family.catchUp('2024-04');
-    laterEdits.forEach(applyEdit);
+    applyEdits(family, laterEdits);
     expect(listLiveRows(restoreFamily(family))).toEqual(listLiveRows(family.bank));
   });
   fc.assert(property, { seed: 7, numRuns: 40 });

@@ -14,20 +14,11 @@ import { decideInterestCommand } from '../../src/interest/decideInterestCommand'
 import { getBalanceMills } from '../../src/ledger/account';
 import { summariseHistory } from '../../src/ledger/summaries';
 import { getSignedMills } from '../../src/ledger/transaction';
-import { buildChange, editArbitrary } from '../support/randomEdits';
+import { applyEdits, buildChange, editArbitrary } from '../support/randomEdits';
 import { OWNER, TestBank } from '../support/TestBank';
 
 const OPTIONS = { seed: 1, numRuns: 60 };
 const historyArbitrary = fc.array(editArbitrary, { minLength: 40, maxLength: 60 });
-
-/** Applies `edits` in order, and returns their changes and decisions. */
-function applyEdits(family, edits) {
-  return edits.map((edit) => {
-    const change = buildChange(family, edit);
-    const decision = decideChange(family.bank, change, { actor: OWNER, nowMs: family.nowMs });
-    return { change, decision: family.applyDecision(decision) };
-  });
-}
 
 /** Two children, random edits before and after April is closed, and pocket money overdue. */
 function buildFamily(history) {

@@ -4,7 +4,7 @@ import { readLines } from '../support/readLines';
 import { createId, OWNER, TestBank } from '../support/TestBank';
 
 const HEADER = 'Date|Amount|Note';
-const TWINS = [HEADER, '2024-01-06|2|Pocket money', '2024-01-06|2|Pocket money'];
+const IDENTICAL_ROWS = [HEADER, '2024-01-06|2|Pocket money', '2024-01-06|2|Pocket money'];
 const WITH_INTEREST = [HEADER, '2024-01-06|1200|Gift', '2024-03-31|12|Interest'];
 
 let family: TestBank;
@@ -30,25 +30,25 @@ const getSavings = () => family.getLedger(family.ava.savings);
 const getSavingsMinor = () => family.getBalanceMinor(family.ava.savings);
 
 describe('duplicates', () => {
-  test('twins within a file are both kept', () => {
-    importLines(TWINS);
+  test('identical rows of a file are both kept', () => {
+    importLines(IDENTICAL_ROWS);
     expect(getSavingsMinor()).toBe(400);
   });
 
   test('the same file again writes nothing', () => {
-    importLines(TWINS);
-    expect(importLines(TWINS).rows).toEqual({});
+    importLines(IDENTICAL_ROWS);
+    expect(importLines(IDENTICAL_ROWS).rows).toEqual({});
   });
 
   test('the same file again reports no closed months, even on request', () => {
-    importLines(TWINS);
-    const { outcome } = importLines(TWINS, { interestPaidThrough: '2024-04' });
+    importLines(IDENTICAL_ROWS);
+    const { outcome } = importLines(IDENTICAL_ROWS, { interestPaidThrough: '2024-04' });
     expect(outcome.accounts).toMatchObject([{ interestPaidThrough: null }]);
   });
 
-  test('a longer version adds only what is new, a third twin included', () => {
-    importLines(TWINS);
-    const { outcome } = importLines([...TWINS, TWINS[1], '2024-01-13|5|Gift']);
+  test('a longer version adds only what is new, a third identical row included', () => {
+    importLines(IDENTICAL_ROWS);
+    const { outcome } = importLines([...IDENTICAL_ROWS, IDENTICAL_ROWS[1], '2024-01-13|5|Gift']);
     expect(outcome).toMatchObject({ newCount: 2, duplicateCount: 2 });
   });
 
@@ -60,21 +60,21 @@ describe('duplicates', () => {
   test.each([{ amountMinor: 300 }, { deleted: true }])(
     'an imported entry changed with %j does not come back',
     (fields) => {
-      importLines(TWINS);
+      importLines(IDENTICAL_ROWS);
       family.save('transactions', { id: getSavings().transactions[0].id, ...fields });
-      expect(importLines(TWINS).outcome.newCount).toBe(0);
+      expect(importLines(IDENTICAL_ROWS).outcome.newCount).toBe(0);
     },
   );
 
-  test('a file that already has the edit of a twin adds nothing', () => {
-    importLines(TWINS);
+  test('a file that already has the edit of one identical row adds nothing', () => {
+    importLines(IDENTICAL_ROWS);
     family.save('transactions', { id: getSavings().transactions[0].id, amountMinor: 300 });
-    importLines([HEADER, '2024-01-06|3|Pocket money', TWINS[2]]);
+    importLines([HEADER, '2024-01-06|3|Pocket money', IDENTICAL_ROWS[2]]);
     expect(getSavingsMinor()).toBe(500);
   });
 
-  test('an entry that was edited into a twin of another row does not come back', () => {
-    const lines = [HEADER, '2024-01-06|3|Pocket money', TWINS[2]];
+  test('an entry that was edited to equal another row does not come back', () => {
+    const lines = [HEADER, '2024-01-06|3|Pocket money', IDENTICAL_ROWS[2]];
     importLines(lines);
     family.save('transactions', { id: getSavings().transactions[0].id, amountMinor: 200 });
     expect(importLines(lines).outcome.newCount).toBe(0);
@@ -92,7 +92,7 @@ describe('checks against the bank', () => {
     ]);
   });
 
-  test('a withdrawal that starves a later one in the bank is an overdraft', () => {
+  test('a withdrawal that leaves too little for a later one is an overdraft', () => {
     family.lodge(family.ava.savings, 500, '2024-01-01');
     family.withdraw(family.ava.savings, 500, '2024-03-01');
     expect(importLines([HEADER, '2024-02-01|-1|']).problems).toMatchObject([{ line: 2 }]);
@@ -161,7 +161,7 @@ describe('interest that the file paid', () => {
     const schedule = { amountMinor: 100, every: 'WEEK', startDate: '2024-06-20' };
     family.save('schedules', { childId: family.ava.id, ...schedule });
     family.setToday('2024-07-01');
-    importLines(TWINS, { accountId: family.ava.everyday, interestPaidThrough: '2024-06' });
+    importLines(IDENTICAL_ROWS, { accountId: family.ava.everyday, interestPaidThrough: '2024-06' });
     expect(family.getBalanceMinor(family.ava.everyday)).toBe(600);
   });
 });
@@ -192,13 +192,13 @@ describe('undo', () => {
   });
 
   test('lets the same file be imported again', () => {
-    undoImport(importLines(TWINS));
-    importLines(TWINS);
+    undoImport(importLines(IDENTICAL_ROWS));
+    importLines(IDENTICAL_ROWS);
     expect(getSavingsMinor()).toBe(400);
   });
 
   test('is refused once the money has been spent', () => {
-    const imported = importLines(TWINS);
+    const imported = importLines(IDENTICAL_ROWS);
     family.withdraw(family.ava.savings, 100);
     expect(undoImport(imported).reason).toBe('NOT_ENOUGH_MONEY');
   });

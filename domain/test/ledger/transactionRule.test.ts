@@ -145,7 +145,6 @@ describe('a calculated month', () => {
 describe('a transfer', () => {
   let withdrawalId;
   let lodgementId;
-  const getBalances = () => [family.getBalanceMinor(everyday), family.getBalanceMinor(savings)];
 
   beforeEach(() => {
     family.lodge(everyday, 1000, '2024-06-01');
@@ -154,17 +153,17 @@ describe('a transfer', () => {
   });
 
   test('moves money between the two accounts', () => {
-    expect(getBalances()).toEqual([700, 300]);
+    expect(family.getBalancesMinor()).toEqual([700, 300]);
   });
 
   test('is edited on both sides through either row', () => {
     family.save('transactions', { id: lodgementId, amountMinor: 450 });
-    expect(getBalances()).toEqual([550, 450]);
+    expect(family.getBalancesMinor()).toEqual([550, 450]);
   });
 
   test('is deleted on both sides', () => {
     family.save('transactions', { id: withdrawalId, deleted: true });
-    expect(getBalances()).toEqual([1000, 0]);
+    expect(family.getBalancesMinor()).toEqual([1000, 0]);
   });
 
   test('cannot be deleted once the receiving account has spent it', () => {

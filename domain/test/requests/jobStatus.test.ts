@@ -13,11 +13,6 @@ beforeEach(() => {
   family = new TestBank();
 });
 
-function addJob(repeat) {
-  const id = family.save('jobs', { title: 'Dishes', amountMinor: 150, repeat });
-  return family.bank.jobs.get(id);
-}
-
 function markDone(job, day = family.today) {
   const { row } = createJobDoneEdit(job, family.ava.id, day);
   family.save('requests', row, { id: family.ava.id, role: 'CHILD' });
@@ -34,32 +29,32 @@ function getStatusForAva(job, week = THIS_WEEK) {
 }
 
 test('a job that is marked Done is waiting', () => {
-  const job = addJob('WEEKLY');
+  const job = family.addJob('WEEKLY');
   markDone(job);
   expect(getStatusForAva(job)).toBe('WAITING');
 });
 
-test("a parent's tick approves the child's Done", () => {
-  const job = addJob('WEEKLY');
+test("a parent's Pay approves the child's Done", () => {
+  const job = family.addJob('WEEKLY');
   markDone(job);
   payJob(job);
   expect(getStatusForAva(job)).toBe('APPROVED');
 });
 
 test('a child sees that a sibling was paid for a shared job', () => {
-  const job = addJob('WEEKLY');
+  const job = family.addJob('WEEKLY');
   payJob(job, family.addChild('Ben').id);
   expect(getStatusForAva(job)).toBe('PAID_TO_SIBLING');
 });
 
 test('a paid weekly job is open again next week', () => {
-  const job = addJob('WEEKLY');
+  const job = family.addJob('WEEKLY');
   payJob(job);
   expect(getStatusForAva(job, NEXT_WEEK)).toBe('OPEN');
 });
 
 test('a one-off job is listed until the end of the week in which it was paid', () => {
-  const job = addJob('ONCE');
+  const job = family.addJob('ONCE');
   markDone(job, LAST_WEEK);
   payJob(job);
   expect(listCurrentJobs(family.bank, THIS_WEEK)).toHaveLength(1);

@@ -15,10 +15,6 @@ beforeEach(() => {
   family.lodge(family.ava.everyday, 1000);
 });
 
-const getBalances = () => [
-  family.getBalanceMinor(family.ava.everyday),
-  family.getBalanceMinor(family.ava.savings),
-];
 const addRequest = (fields = {}) =>
   family.save(
     'requests',
@@ -30,7 +26,7 @@ const setStatus = (id, status, fields = {}) => family.submit('requests', { id, s
 describe('a request', () => {
   test('changes no balance while it waits', () => {
     addRequest();
-    expect(getBalances()).toEqual([1000, 0]);
+    expect(family.getBalancesMinor()).toEqual([1000, 0]);
   });
 
   test.each([
@@ -40,7 +36,7 @@ describe('a request', () => {
     const id = addRequest({ kind });
     setStatus(id, 'APPROVED');
     expect(setStatus(id, 'APPROVED', { updatedAt: EARLIER }).ok).toBe(true);
-    expect(getBalances()).toEqual(expected);
+    expect(family.getBalancesMinor()).toEqual(expected);
   });
 
   test('for a goal adds the goal when approved', () => {
@@ -93,28 +89,23 @@ describe('a child', () => {
 });
 
 describe('a job', () => {
-  function addJob(repeat) {
-    const id = family.save('jobs', { title: 'Dishes', amountMinor: 150, repeat });
-    return family.bank.jobs.get(id);
-  }
-
   function createClaim(job, week = THIS_WEEK, childId = family.ava.id) {
     return { id: getJobRequestId(job, childId, week), childId, kind: 'JOB', jobId: job.id, week };
   }
 
-  const tickJob = (claim) => family.submit('requests', { ...claim, status: 'APPROVED' });
+  const payJob = (claim) => family.submit('requests', { ...claim, status: 'APPROVED' });
 
-  test("pays once for a child's Done and a parent's earlier offline tick", () => {
-    const claim = createClaim(addJob('WEEKLY'));
+  test("pays once for a child's Done and a parent's earlier offline Pay", () => {
+    const claim = createClaim(family.addJob('WEEKLY'));
     family.save('requests', claim, avaActor);
-    tickJob({ ...claim, updatedAt: EARLIER });
+    payJob({ ...claim, updatedAt: EARLIER });
     setStatus(claim.id, 'APPROVED');
-    expect(getBalances()).toEqual([1150, 0]);
+    expect(family.getBalancesMinor()).toEqual([1150, 0]);
   });
 
-  test("stays approved when the child's Done arrives after the tick", () => {
-    const claim = createClaim(addJob('WEEKLY'));
-    tickJob(claim);
+  test("stays approved when the child's Done arrives after the payment", () => {
+    const claim = createClaim(family.addJob('WEEKLY'));
+    payJob(claim);
     family.save('requests', claim, avaActor);
     expect(family.bank.requests.get(claim.id).status).toBe('APPROVED');
   });
@@ -122,7 +113,7 @@ describe('a job', () => {
   test('pays its own amount, whatever the child sends', () => {
     const id = family.save(
       'requests',
-      { ...createClaim(addJob('WEEKLY')), amountMinor: 9900 },
+      { ...createClaim(family.addJob('WEEKLY')), amountMinor: 9900 },
       avaActor,
     );
     expect(family.bank.requests.get(id).amountMinor).toBe(150);
@@ -131,29 +122,29 @@ describe('a job', () => {
   test.each([
     ['WEEKLY', 1300],
     ['ONCE', 1150],
-  ])('that repeats %s leaves %d after ticks in two weeks', (repeat, expected) => {
-    const job = addJob(repeat);
-    tickJob(createClaim(job, '2024-06-03'));
-    tickJob(createClaim(job));
-    expect(getBalances()).toEqual([expected, 0]);
+  ])('that repeats %s leaves %d after payments in two weeks', (repeat, expected) => {
+    const job = family.addJob(repeat);
+    payJob(createClaim(job, '2024-06-03'));
+    payJob(createClaim(job));
+    expect(family.getBalancesMinor()).toEqual([expected, 0]);
   });
 
   test('for any child pays only the first of two who claim it', () => {
-    const job = addJob('WEEKLY');
+    const job = family.addJob('WEEKLY');
     const id = family.save('requests', createClaim(job), avaActor);
-    tickJob(createClaim(job, THIS_WEEK, family.addChild('Ben').id));
+    payJob(createClaim(job, THIS_WEEK, family.addChild('Ben').id));
     expect(setStatus(id, 'APPROVED').reason).toBe('ALREADY_PAID');
   });
 
   test('can be marked Done again after a decline', () => {
-    const claim = createClaim(addJob('WEEKLY'));
+    const claim = createClaim(family.addJob('WEEKLY'));
     setStatus(family.save('requests', claim, avaActor), 'DECLINED', { reply: 'Dry them too' });
     family.save('requests', claim, avaActor);
     expect(family.bank.requests.get(claim.id)).toMatchObject({ status: 'WAITING', reply: '' });
   });
 
   test('that is marked Done again after a decline has its current pay', () => {
-    const job = addJob('WEEKLY');
+    const job = family.addJob('WEEKLY');
     const id = family.save('requests', createClaim(job), avaActor);
     setStatus(id, 'DECLINED');
     family.save('jobs', { id: job.id, amountMinor: 50 });

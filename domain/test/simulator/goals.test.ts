@@ -1,8 +1,8 @@
 import { listOpenGoals } from '../../src/bank/queries';
 import { createReorderEdits, createPurchaseUndoEdits } from '../../src/goals/goalEdits';
 import { listGoalProgress } from '../../src/simulator/goalProgress';
+import { createSaver } from '../support/createSaver';
 import { createId, TestBank } from '../support/TestBank';
-import { addGoal, createSaver } from './createSaver';
 
 function listProgress(family) {
   return listGoalProgress(family.bank, family.ava.id, family.today);
@@ -10,9 +10,9 @@ function listProgress(family) {
 
 test('the same money never counts towards two goals', () => {
   const family = createSaver();
-  addGoal(family, 'Kite', 3_000);
-  addGoal(family, 'Book', 2_500);
-  addGoal(family, 'Ball', 500);
+  family.addGoal('Kite', 3_000);
+  family.addGoal('Book', 2_500);
+  family.addGoal('Ball', 500);
   expect(listProgress(family).map(({ savedMills, isReached }) => [savedMills, isReached])).toEqual([
     [30_000, true],
     [20_000, false],
@@ -22,8 +22,8 @@ test('the same money never counts towards two goals', () => {
 
 test("a goal's date is the payday that covers it and all goals before it", () => {
   const family = createSaver();
-  addGoal(family, 'Kite', 5_200);
-  addGoal(family, 'Book', 500);
+  family.addGoal('Kite', 5_200);
+  family.addGoal('Book', 500);
   expect(listProgress(family).map(({ targetDay }) => targetDay)).toEqual([
     '2024-06-22',
     '2024-07-06',
@@ -32,7 +32,7 @@ test("a goal's date is the payday that covers it and all goals before it", () =>
 
 test('interest day can reach a goal weeks before pocket money alone would', () => {
   const family = createSaver({ teachingRate: 10 });
-  addGoal(family, 'Kite', 6_050);
+  family.addGoal('Kite', 6_050);
   expect(listProgress(family)).toMatchObject([
     { targetDay: '2024-06-30', targetDayWithoutInterest: '2024-07-20' },
   ]);
@@ -40,14 +40,14 @@ test('interest day can reach a goal weeks before pocket money alone would', () =
 
 test('a goal that is not reached within 20 years has no date', () => {
   const family = new TestBank();
-  addGoal(family, 'Bike', 20_000);
+  family.addGoal('Bike', 20_000);
   expect(listProgress(family)).toMatchObject([{ targetDay: null }]);
 });
 
 test('a goal moves past another that has the same position', () => {
   const family = new TestBank();
-  addGoal(family, 'Kite', 100);
-  family.save('goals', { id: addGoal(family, 'Book', 100), position: 1 });
+  family.addGoal('Kite', 100);
+  family.save('goals', { id: family.addGoal('Book', 100), position: 1 });
   const goals = listOpenGoals(family.bank, family.ava.id);
 
   for (const { table, row } of createReorderEdits(goals, goals[1], 0)) family.save(table, row);
@@ -59,8 +59,8 @@ test('a goal moves past another that has the same position', () => {
 
 test('undoing a purchase restores the money and the priority of the goal', () => {
   const family = createSaver();
-  addGoal(family, 'Kite', 3_000);
-  addGoal(family, 'Book', 2_500);
+  family.addGoal('Kite', 3_000);
+  family.addGoal('Book', 2_500);
   const [kite] = listOpenGoals(family.bank, family.ava.id);
   family.save('goals', { id: kite.id, boughtOn: family.today });
 

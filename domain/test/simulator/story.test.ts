@@ -1,12 +1,11 @@
 import fc from 'fast-check';
 import { listChildLedgers, listChildren } from '../../src/bank/queries';
-import { decideChange } from '../../src/changes/decideChange';
 import { getSignedMills } from '../../src/ledger/transaction';
 import { getCoinJars } from '../../src/simulator/coinJars';
 import { addInterestToLayers, deductFromLayers, sumLayers } from '../../src/simulator/layers';
 import { getStory } from '../../src/simulator/story';
-import { buildChange, editArbitrary } from '../support/randomEdits';
-import { OWNER, TestBank } from '../support/TestBank';
+import { applyEdits, editArbitrary } from '../support/randomEdits';
+import { TestBank } from '../support/TestBank';
 
 /** €100 at 10% a month for April and May: €10, and then €11. */
 function createGrownSavings() {
@@ -80,13 +79,6 @@ describe('getStory', () => {
 });
 
 describe('the story of a random history', () => {
-  function applyEdits(family, edits) {
-    for (const edit of edits) {
-      const context = { actor: OWNER, nowMs: family.nowMs };
-      family.applyDecision(decideChange(family.bank, buildChange(family, edit), context));
-    }
-  }
-
   function checkEachStory(checkStory) {
     const property = fc.property(fc.array(editArbitrary, { minLength: 40 }), (edits) => {
       const family = new TestBank({ everydayRate: 20, savingsRate: 20, bonusRate: 20 });

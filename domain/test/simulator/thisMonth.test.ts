@@ -1,8 +1,8 @@
 import { explainRun } from '../../src/simulator/explainRun';
 import { countStreakMonths, forecastMonth } from '../../src/simulator/thisMonth';
 import { getWithdrawalImpact } from '../../src/simulator/withdrawalImpact';
+import { createSaver } from '../support/createSaver';
 import { TestBank } from '../support/TestBank';
-import { addGoal, createSaver } from './createSaver';
 
 function forecastSavings(family) {
   return forecastMonth(family.bank, family.getLedger(family.ava.savings), family.today);
@@ -94,15 +94,15 @@ describe('getWithdrawalImpact', () => {
 
   test('two weeks of saving delay the first unreached goal by two weeks', () => {
     const family = createSaver();
-    addGoal(family, 'Ball', 1_000);
-    addGoal(family, 'Bike', 6_000);
+    family.addGoal('Ball', 1_000);
+    family.addGoal('Bike', 6_000);
     expect(getImpact(family, {}).goalDelay).toMatchObject({ goal: { name: 'Bike' }, dayCount: 14 });
   });
 
   test('a withdrawal from Everyday delays no goal', () => {
     const family = createSaver();
     family.lodge(family.ava.everyday, 1_000);
-    addGoal(family, 'Bike', 6_000);
+    family.addGoal('Bike', 6_000);
     expect(getImpact(family, { accountId: family.ava.everyday }).goalDelay).toBeNull();
   });
 });

@@ -8,8 +8,8 @@ import {
 import { listGuessStops, listSliderStops } from '../../src/simulator/sliderStops';
 import { listTeachingCosts } from '../../src/simulator/teachingCost';
 import { projectWhatIf } from '../../src/simulator/whatIf';
+import { createSaver } from '../support/createSaver';
 import { TestBank } from '../support/TestBank';
-import { createSaver } from './createSaver';
 
 function getAvaBaseline(family) {
   return getScenarioBaseline(family.bank, family.ava.id, family.today);

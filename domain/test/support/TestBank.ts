@@ -103,6 +103,17 @@ export class TestBank {
     });
   }
 
+  /** Adds a goal for Ava, and returns its id. */
+  addGoal(name, amountMinor) {
+    return this.save('goals', { childId: this.ava.id, name, emoji: '🎁', amountMinor });
+  }
+
+  /** Adds a job of 1.50 for any child, and returns its row. */
+  addJob(repeat) {
+    const id = this.save('jobs', { title: 'Dishes', amountMinor: 150, repeat });
+    return this.bank.jobs.get(id);
+  }
+
   execute(command, actor = OWNER) {
     return this.applyDecision(
       decideInterestCommand(this.bank, command, { actor, nowMs: this.nowMs, createId }),
@@ -127,6 +138,11 @@ export class TestBank {
 
   getLedger(accountId) {
     return getLedger(this.bank, accountId);
+  }
+
+  /** Returns Ava's Everyday and Savings balances. */
+  getBalancesMinor() {
+    return [this.getBalanceMinor(this.ava.everyday), this.getBalanceMinor(this.ava.savings)];
   }
 
   getBalanceMinor(accountId) {

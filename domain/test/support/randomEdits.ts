@@ -1,58 +1,62 @@
 import fc from 'fast-check';
 import { addDays, getWeekStart } from '../../src/calendar/day';
+import { decideChange } from '../../src/changes/decideChange';
 import { getJobRequestId } from '../../src/jobs/job';
-import { createId } from './TestBank';
+import { createId, OWNER } from './TestBank';
 
-/** Each builder returns `[table, row]`. `pick(table)` gives a stored row, or an unknown one. */
+/** Each builder returns `[table, row]`. `pickRow(table)` gives a stored row, or an unknown one. */
 const EDIT_BUILDERS = {
-  lodge: ({ pick, amountMinor, date }) => [
+  lodge: ({ pickRow, amountMinor, date }) => [
     'transactions',
-    { accountId: pick('accounts').id, kind: 'LODGEMENT', amountMinor: amountMinor * 3, date },
+    { accountId: pickRow('accounts').id, kind: 'LODGEMENT', amountMinor: amountMinor * 3, date },
   ],
-  withdraw: ({ pick, amountMinor, date }) => [
+  withdraw: ({ pickRow, amountMinor, date }) => [
     'transactions',
-    { accountId: pick('accounts').id, kind: 'WITHDRAWAL', amountMinor, date },
+    { accountId: pickRow('accounts').id, kind: 'WITHDRAWAL', amountMinor, date },
   ],
-  transfer: ({ pick, amountMinor, date }) => [
+  transfer: ({ pickRow, amountMinor, date }) => [
     'transactions',
     {
-      accountId: pick('accounts').id,
+      accountId: pickRow('accounts').id,
       kind: 'WITHDRAWAL',
       amountMinor,
       date,
       counterpartId: createId(),
     },
   ],
-  editAmount: ({ pick, amountMinor }) => [
+  editAmount: ({ pickRow, amountMinor }) => [
     'transactions',
-    { id: pick('transactions').id, amountMinor },
+    { id: pickRow('transactions').id, amountMinor },
   ],
-  editDate: ({ pick, date }) => ['transactions', { id: pick('transactions').id, date }],
-  deleteEntry: ({ pick }) => ['transactions', { id: pick('transactions').id, deleted: true }],
-  reopenMonth: ({ pick }) => ['interestRuns', { id: pick('interestRuns').id, deleted: true }],
+  editDate: ({ pickRow, date }) => ['transactions', { id: pickRow('transactions').id, date }],
+  deleteEntry: ({ pickRow }) => ['transactions', { id: pickRow('transactions').id, deleted: true }],
+  reopenMonth: ({ pickRow }) => ['interestRuns', { id: pickRow('interestRuns').id, deleted: true }],
   changeCurrency: ({ flag }) => ['families', { currency: flag ? 'KWD' : 'EUR' }],
-  addSchedule: ({ pick, amountMinor, date }) => [
+  addSchedule: ({ pickRow, amountMinor, date }) => [
     'schedules',
     {
-      childId: pick('children').id,
+      childId: pickRow('children').id,
       amountMinor,
       every: 'FORTNIGHT',
       startDate: date,
       savingsPercent: 33,
     },
   ],
-  pauseSchedule: ({ pick, flag }) => ['schedules', { id: pick('schedules').id, paused: flag }],
-  addGoal: ({ pick, amountMinor }) => [
-    'goals',
-    { childId: pick('children').id, name: 'Kite', emoji: '🪁', amountMinor },
+  pauseSchedule: ({ pickRow, flag }) => [
+    'schedules',
+    { id: pickRow('schedules').id, paused: flag },
   ],
-  buyGoal: ({ pick, date }) => ['goals', { id: pick('goals').id, boughtOn: date }],
+  addGoal: ({ pickRow, amountMinor }) => [
+    'goals',
+    { childId: pickRow('children').id, name: 'Kite', emoji: '🪁', amountMinor },
+  ],
+  buyGoal: ({ pickRow, date }) => ['goals', { id: pickRow('goals').id, boughtOn: date }],
   addJob: ({ amountMinor, flag }) => [
     'jobs',
     { title: 'Dishes', amountMinor, repeat: flag ? 'WEEKLY' : 'ONCE' },
   ],
-  claimJob: ({ pick, date, flag }) => {
-    const [job, childId, week] = [pick('jobs'), pick('children').id, getWeekStart(date)];
+  claimJob: ({ pickRow, date, flag }) => {
+    const [job, childId, week] = [pickRow('jobs'), pickRow('children').id, getWeekStart(date)];
     const status = flag ? 'APPROVED' : 'WAITING';
     return [
       'requests',
@@ -66,15 +70,15 @@ const EDIT_BUILDERS = {
       },
     ];
   },
-  addRequest: ({ pick, amountMinor, flag }) => [
+  addRequest: ({ pickRow, amountMinor, flag }) => [
     'requests',
-    { childId: pick('children').id, kind: flag ? 'SAVE' : 'GOAL', amountMinor, note: 'Kite' },
+    { childId: pickRow('children').id, kind: flag ? 'SAVE' : 'GOAL', amountMinor, note: 'Kite' },
   ],
-  approveRequest: ({ pick, date }) => [
+  approveRequest: ({ pickRow, date }) => [
     'requests',
-    { id: pick('requests').id, status: 'APPROVED', decidedOn: date },
+    { id: pickRow('requests').id, status: 'APPROVED', decidedOn: date },
   ],
-  deleteChild: ({ pick }) => ['children', { id: pick('children').id, deleted: true }],
+  deleteChild: ({ pickRow }) => ['children', { id: pickRow('children').id, deleted: true }],
 };
 
 const WEIGHTS = { lodge: 20, transfer: 8, deleteChild: 1 };
@@ -94,11 +98,20 @@ export const editArbitrary = fc.record({
 
 /** Turns a value of `editArbitrary` into a change to the rows that `family` holds now. */
 export function buildChange(family, { builder, rowIndex, daysAgo, ...values }) {
-  const pick = (table) => {
+  const pickRow = (table) => {
     const rows = family.bank[table].listAll();
     return rows[rowIndex % rows.length] ?? { id: createId() };
   };
   return family.createChange(
-    ...EDIT_BUILDERS[builder]({ pick, date: addDays(family.today, -daysAgo), ...values }),
+    ...EDIT_BUILDERS[builder]({ pickRow, date: addDays(family.today, -daysAgo), ...values }),
   );
+}
+
+/** Applies `edits` in order, and returns their changes and decisions. */
+export function applyEdits(family, edits) {
+  return edits.map((edit) => {
+    const change = buildChange(family, edit);
+    const decision = decideChange(family.bank, change, { actor: OWNER, nowMs: family.nowMs });
+    return { change, decision: family.applyDecision(decision) };
+  });
 }

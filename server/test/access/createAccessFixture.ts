@@ -1,6 +1,7 @@
 import type { ApiClient } from '../../../dev/api/apiClient';
 import type { FamilyClient } from '../../../dev/api/familyClient';
 import { joinFamily, pairChildDevice } from '../../../dev/api/familyMembers';
+import { pullPage } from '../../../test/support/changes';
 import { TABLE_SQL } from '../../src/bank/tableSql';
 import { executeSql } from '../../src/database/executeSql';
 import type { TestServer } from '../support/startTestServer';
@@ -23,7 +24,7 @@ export function sendRequest(client: ApiClient, method: string, { path, body, fil
 }
 
 async function getActorId(client: ApiClient): Promise<string> {
-  return (await client.requestJson('GET', '/sync')).actor.id;
+  return (await pullPage(client)).actor.id;
 }
 
 /** Adds a child with rows in every table that holds a child's data. All their texts hold `name`. */

@@ -1,18 +1,14 @@
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
-import type { ApiClient } from '../../../dev/api/apiClient';
+import { type ApiClient, getAccessToken } from '../../../dev/api/apiClient';
 import { pairChildDevice } from '../../../dev/api/familyMembers';
 import { TEST_JWT_SECRET, type TestServer } from '../support/startTestServer';
-
-function getToken(client: ApiClient): string {
-  return client.headers.Authorization.replace('Bearer ', '');
-}
 
 /** Signs the claims of the token of `client` again, with the given differences. */
 export function resignToken(
   client: ApiClient,
   { claims = {}, algorithm = 'HS256', secret = TEST_JWT_SECRET } = {},
 ): Promise<string> {
-  return new SignJWT({ ...decodeJwt(getToken(client)), ...claims })
+  return new SignJWT({ ...decodeJwt(getAccessToken(client)), ...claims })
     .setProtectedHeader({ alg: algorithm })
     .sign(Buffer.from(secret));
 }
@@ -30,15 +26,15 @@ export const INVALID_TOKENS: Record<string, TokenFactory> = {
   'the wrong audience': (owner) => resignToken(owner, { claims: { aud: 'other' } }),
   'the wrong key': (owner) => resignToken(owner, { secret: `other-${TEST_JWT_SECRET}` }),
   'the wrong algorithm': (owner) => resignToken(owner, { algorithm: 'HS512' }),
-  'no signature': async (owner) => new UnsecuredJWT(decodeJwt(getToken(owner))).encode(),
+  'no signature': async (owner) => new UnsecuredJWT(decodeJwt(getAccessToken(owner))).encode(),
 
   async "a subject that is not the session's"(owner, server) {
-    const { sub } = decodeJwt(getToken(owner));
+    const { sub } = decodeJwt(getAccessToken(owner));
     return resignToken(await server.signIn(), { claims: { sub } });
   },
 
   async 'a session that was idle for 90 days'(owner, server) {
-    const token = getToken(await server.signIn(owner.email));
+    const token = getAccessToken(await server.signIn(owner.email));
     await server.database.query(
       `update sessions set last_used_at = last_used_at - 90 * interval '24 hours' where id = $1`,
       [decodeJwt(token).sid],
@@ -49,13 +45,13 @@ export const INVALID_TOKENS: Record<string, TokenFactory> = {
   async 'a signed-out session'(owner, server) {
     const client = await server.signIn(owner.email);
     await client.requestJson('DELETE', '/auth/session');
-    return getToken(client);
+    return getAccessToken(client);
   },
 
   async 'a deleted user'(_owner, server) {
     const family = await server.createFamily();
     await family.requestJson('DELETE', '/family');
-    return getToken(family);
+    return getAccessToken(family);
   },
 
   async "a deleted child's device"(_owner, server) {
@@ -63,6 +59,6 @@ export const INVALID_TOKENS: Record<string, TokenFactory> = {
     const child = await family.addChild('Cleo');
     const device = await pairChildDevice(family, child.id);
     await family.upsertRows('children', [{ id: child.id, deleted: true }]);
-    return getToken(device);
+    return getAccessToken(device);
   },
 };

@@ -1,5 +1,5 @@
 import { TABLE_NAMES } from '@bank/domain/bank/tables';
-import { buildChange, pushChanges } from '../../../test/support/changes';
+import { buildChange, pullPage, pushChanges } from '../../../test/support/changes';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { type AccessFixture, createAccessFixture, readFamilyState } from './createAccessFixture';
 import { getRowId, TABLE_CASES } from './tableCases';
@@ -42,9 +42,9 @@ describe('reading', () => {
       ['stranger', 0],
       ['invitee', 0],
     ])("gives %s %d of the family's rows", async (role, expectedCount) => {
-      const ownerPull = await fixture.clients.owner.requestJson('GET', '/sync');
+      const ownerPull = await pullPage(fixture.clients.owner);
       const familyRowIds = ownerPull[table].map(({ id }) => id);
-      const pull = await fixture.clients[role].requestJson('GET', '/sync');
+      const pull = await pullPage(fixture.clients[role]);
       expect(pull[table].filter(({ id }) => familyRowIds.includes(id))).toHaveLength(expectedCount);
     });
   });

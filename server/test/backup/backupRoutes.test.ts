@@ -1,6 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { TABLE_NAMES } from '@bank/domain/bank/tables';
 import { uploadFile } from '../../../dev/api/uploadFile';
+import { pullPage } from '../../../test/support/changes';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = setUpTestServer();
@@ -22,8 +23,6 @@ beforeAll(async () => {
   backup = Buffer.from(await (await family.request('GET', '/backup')).arrayBuffer());
 });
 
-const pullBank = (client) => client.requestJson('GET', '/sync');
-
 async function restoreAsNewUser(file) {
   const user = await server.signIn();
   return { user, ...(await uploadFile(user, '/restore', file)) };
@@ -42,19 +41,26 @@ test('a backup holds no e-mail address', () => {
 
 test('a backup is restored beside its original with every row the same', async () => {
   const { user } = await restoreAsNewUser(backup);
-  expect(listComparableRows(await pullBank(user))).toEqual(
-    listComparableRows(await pullBank(family)),
+  expect(listComparableRows(await pullPage(user))).toEqual(
+    listComparableRows(await pullPage(family)),
   );
 });
 
-test('the restoring user is the owner, and entries keep the name of their author', async () => {
+test('the restoring user is the only current member, and the owner', async () => {
   const { user } = await restoreAsNewUser(backup);
-  const { members, transactions } = await pullBank(user);
-  const [{ name }] = await family.pullRows('members');
-  expect(members).toMatchObject([
-    { id: transactions[0].authorId, name, deleted: true },
+
+  expect((await pullPage(user)).members).toMatchObject([
+    { deleted: true },
     { role: 'OWNER', email: user.email, deleted: false },
   ]);
+});
+
+test('restored entries keep the name of their author', async () => {
+  const { user } = await restoreAsNewUser(backup);
+  const { members, transactions } = await pullPage(user);
+  const [{ name }] = await family.pullRows('members');
+
+  expect(members[0]).toMatchObject({ id: transactions[0].authorId, name });
 });
 
 test('a backup that was unpacked is restored too', async () => {
@@ -87,14 +93,14 @@ test.each([
 ])('%s gets a 422 and leaves no bank', async (_name, createFile, cause) => {
   const { user, status, body } = await restoreAsNewUser(createFile());
   expect([status, body.message]).toEqual([422, expect.stringContaining(cause)]);
-  expect((await pullBank(user)).families).toEqual([]);
+  expect((await pullPage(user)).families).toEqual([]);
 });
 
 test('pocket money continues after a restore without repeating a payday', async () => {
   const { user } = await restoreAsNewUser(backup);
   server.clock.setTime('2024-06-22T12:00:00Z');
   await server.runDueWork();
-  const { transactions } = await pullBank(user);
+  const { transactions } = await pullPage(user);
   const paydays = transactions
     .filter(({ note }) => note === 'Pocket money')
     .map(({ date }) => date);
@@ -113,6 +119,6 @@ test('a bank whose pocket money passed the balance limit can be restored', async
 
   const { user } = await restoreAsNewUser(file);
 
-  const { accounts } = await pullBank(user);
+  const { accounts } = await pullPage(user);
   expect(accounts.map(({ balanceMinor }) => balanceMinor)).toContain(10_000_000_000_300);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@bank/domain/calendar/day';
 import fc from 'fast-check';
+import { pairChildDevice } from '../../../dev/api/familyMembers';
 import { uploadFile } from '../../../dev/api/uploadFile';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -43,7 +44,7 @@ describe('a family with two children', () => {
   });
 
   test("a child's device gets no sibling's rows", async () => {
-    expect(await exportCsv(await server.signInChild(family.id, ben.id))).toBe(header + benRow);
+    expect(await exportCsv(await pairChildDevice(family, ben.id))).toBe(header + benRow);
   });
 });
 

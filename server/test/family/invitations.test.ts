@@ -1,6 +1,7 @@
 import { DAY_MS } from '@bank/domain/calendar/durations';
 import { joinFamily } from '../../../dev/api/familyMembers';
 import { createFamily } from '../../../dev/api/familyClient';
+import { pullPage } from '../../../test/support/changes';
 import { runConcurrently } from '../../../test/support/runConcurrently';
 import { generateEmail } from '../../../test/support/startBackend';
 import { startInbox } from '../../../test/support/startInbox';
@@ -111,7 +112,7 @@ describe('an invited user', () => {
 
   test('becomes a parent by accepting', async () => {
     await acceptInvitation(user, invitation);
-    expect(await user.requestJson('GET', '/sync')).toMatchObject({
+    expect(await pullPage(user)).toMatchObject({
       actor: { role: 'PARENT' },
       families: [{ id: owner.id }],
     });

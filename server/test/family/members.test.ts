@@ -1,6 +1,7 @@
 import { DAY_MS } from '@bank/domain/calendar/durations';
 import { LIVE_UNAUTHORIZED_CODE } from '@bank/domain/protocol/live';
 import { issuePairingCode, joinFamily, pairChildDevice } from '../../../dev/api/familyMembers';
+import { pullPage } from '../../../test/support/changes';
 import { openLiveSocket } from '../support/openLiveSocket';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -12,7 +13,7 @@ let ava;
 async function addParent() {
   const user = await server.signIn();
   await joinFamily(owner, user);
-  return { ...user, userId: (await user.requestJson('GET', '/sync')).actor.id };
+  return { ...user, userId: (await pullPage(user)).actor.id };
 }
 
 beforeEach(async () => {
@@ -41,7 +42,7 @@ describe('removing a parent', () => {
 
   test('keeps their name and erases their address', async () => {
     await removeMember(owner, parent.userId);
-    const { members } = await owner.requestJson('GET', '/sync');
+    const { members } = await pullPage(owner);
     expect(members.find(({ id }) => id === parent.userId)).toMatchObject({
       deleted: true,
       name: parent.email.split('@')[0],
@@ -58,7 +59,7 @@ describe('removing a parent', () => {
 
   test('makes their next sign-in a new user without a family', async () => {
     await removeMember(owner, parent.userId);
-    const pull = await (await server.signIn(parent.email)).requestJson('GET', '/sync');
+    const pull = await pullPage(await server.signIn(parent.email));
     expect(pull.families).toEqual([]);
     expect(pull.actor.id).not.toBe(parent.userId);
   });
@@ -112,7 +113,7 @@ describe('the list of devices', () => {
 
   test('omits the sessions that were idle for 90 days', async () => {
     server.clock.advanceTime(45 * DAY_MS);
-    await owner.requestJson('GET', '/sync');
+    await pullPage(owner);
     server.clock.advanceTime(45 * DAY_MS);
     expect(await listRoles(owner)).toEqual(['OWNER']);
   });

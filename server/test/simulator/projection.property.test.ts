@@ -8,6 +8,7 @@ import { toMills } from '@bank/domain/money/mills';
 import { DEFAULT_SCENARIO, getScenarioBaseline } from '@bank/domain/simulator/scenario';
 import { projectWhatIf } from '@bank/domain/simulator/whatIf';
 import fc from 'fast-check';
+import { pullPage } from '../../../test/support/changes';
 import { startTestServer, TEST_START_TIME } from '../support/startTestServer';
 
 const TODAY = TEST_START_TIME.slice(0, 10);
@@ -62,7 +63,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function pullBank(client) {
-  const page = await client.requestJson('GET', '/sync');
+  const page = await pullPage(client);
   if (page.more) throw new Error('Expected the family to fit in one page of GET /sync');
   return putRows(EMPTY_BANK, page);
 }

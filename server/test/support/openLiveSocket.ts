@@ -1,7 +1,7 @@
 import { on, once } from 'node:events';
 import { LIVE_PATH } from '@bank/domain/protocol/live';
 import { type ClientOptions, WebSocket } from 'ws';
-import type { ApiClient } from '../../../dev/api/apiClient';
+import { type ApiClient, getAccessToken } from '../../../dev/api/apiClient';
 
 /** Opens the live-update socket of `serverUrl`, and sends nothing. */
 export async function connectSocket(serverUrl: string, options?: ClientOptions) {
@@ -24,7 +24,7 @@ export async function connectSocket(serverUrl: string, options?: ClientOptions) 
 /** Opens the live-update socket and sends the token of `client`. */
 export async function openLiveSocket(client: ApiClient, options?: ClientOptions) {
   const connection = await connectSocket(client.serverUrl, options);
-  const accessToken = client.headers.Authorization?.replace('Bearer ', '');
+  const accessToken = getAccessToken(client);
   connection.socket.send(JSON.stringify({ accessToken }));
   return connection;
 }

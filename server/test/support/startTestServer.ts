@@ -7,7 +7,6 @@ import { createDatabase } from '../../src/database/createDatabase';
 import { migrateDatabase } from '../../src/database/migrateDatabase';
 import type { InvitationDetails } from '../../src/invitations/composeInvitationMail';
 import { runDueWork } from '../../src/scheduler/runDueWork';
-import { createSession } from '../../src/sessions/createSession';
 
 export const TEST_JWT_SECRET = 'a-test-secret-of-at-least-32-characters';
 /** A Saturday. It lies in the past, so a change stamped with the real time is never stale. */
@@ -94,12 +93,7 @@ export async function startTestServer(
       const user = await signIn();
       return { ...(await createFamily(user, fields)), email: user.email };
     },
-    /** Starts a session for a child's device without a pairing code. */
-    async signInChild(familyId: string, childId: string): Promise<ApiClient> {
-      const child = { id: childId, familyId };
-      const accessToken = await createSession(fastify.context, database.db, { child });
-      return createApiClient(url, { Authorization: `Bearer ${accessToken}` });
-    },
+
     /** Runs one pass of the scheduler at the clock's time. */
     runDueWork: () => runDueWork(fastify.context),
     async stop() {

@@ -1,4 +1,4 @@
-import { TestBank } from '../support/TestBank';
+import { TestBank } from './TestBank';
 
 /** Ava has €50 in Savings since 1 June 2024, and saves €2.50 each Saturday from 22 June. */
 export function createSaver(childFields = {}) {
@@ -13,8 +13,4 @@ export function createSaver(childFields = {}) {
     savingsPercent: 50,
   });
   return family;
-}
-
-export function addGoal(family, name, amountMinor) {
-  return family.save('goals', { childId: family.ava.id, name, emoji: '🎁', amountMinor });
 }
