@@ -1,6 +1,6 @@
 import { chromium, type Page } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
-import { enterPin, handOver, PIN } from '../../test/support/childView';
+import { enterPin, handOverDevice, PIN } from '../../test/support/childView';
 import { getLaunchOptions } from '../../test/support/chromium';
 import { disableTransitions, setColourScheme } from '../../test/support/colourScheme';
 import { openDevice } from '../../test/support/device';
@@ -62,7 +62,7 @@ async function captureParentScreens(page: Page, family: SampleFamily): Promise<v
 
 async function captureChildScreens(page: Page, { ava }: SampleFamily): Promise<void> {
   await openPath(page, `/child/${ava.id}`);
-  await handOver(page, 'Ava');
+  await handOverDevice(page, 'Ava');
   await getButton(page, 'Hooray!').click();
   await saveScreenshot(page, 'child-view', 'All my money');
   await openPath(page, `/child/${ava.id}/story`);

@@ -1,5 +1,11 @@
 export const MEGABYTE = 1024 * 1024;
 
+export interface FileSizeLimit {
+  maxBytes: number;
+  /** What users read when a file is larger. */
+  message: string;
+}
+
 /** Every bound that the domain enforces. Amounts are in mills (thousandths of the major unit). */
 export const LIMITS = {
   bankNameLength: 40,

@@ -35,7 +35,7 @@ export interface ServerOptions {
   codeSender: CodeSender;
   clock: Clock;
   jwtSecret: string;
-  /** The addresses or ranges whose X-Forwarded-For header is believed. By default none. */
+  /** The addresses or ranges whose X-Forwarded-For header is trusted. By default none. */
   trustProxy?: string[];
   /** The built browser app. Without it only the API is served. */
   webDirectory?: string;

@@ -3,7 +3,7 @@ import { findAxeViolations } from '../support/accessibility/findAxeViolations';
 import { findKeyboardViolations } from '../support/accessibility/findKeyboardViolations';
 import { findLayoutViolations } from '../support/accessibility/findLayoutViolations';
 import { getRoutes } from '../support/appRoutes';
-import { handOver } from '../support/childView';
+import { handOverDevice } from '../support/childView';
 import { disableTransitions, setColourScheme } from '../support/colourScheme';
 import { signInOnPage } from '../support/device';
 import { getDayInPastMonth } from '../support/familyCalendar';
@@ -175,7 +175,7 @@ test('every route passes axe, fits 320 px at 200% text and is keyboard-operable'
   await checkAudience(page, 'parent', params);
 
   await openPath(page, `/child/${family.ava.id}`);
-  await handOver(page, 'Ava');
+  await handOverDevice(page, 'Ava');
   await getButton(page, 'Hooray!').waitFor();
   await checkAllRules(page, 'Goal celebration');
   await getButton(page, 'Hooray!').click();

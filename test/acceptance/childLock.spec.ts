@@ -1,6 +1,6 @@
 import { issuePairingCode } from '../../dev/api/familyMembers';
 import { getRoutes } from '../support/appRoutes';
-import { enterPin, handOver, PIN } from '../support/childView';
+import { enterPin, handOverDevice, PIN } from '../support/childView';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getScreenTitle, getText } from '../support/locators';
 
@@ -25,7 +25,7 @@ test('only the PIN leads out of the child view', async ({ family, openDevice }) 
   await page.goto('/settings');
   await getButton(page, 'Back').click();
   await getButton(page, /^Ava/).click();
-  await handOver(page, 'Ava');
+  await handOverDevice(page, 'Ava');
 
   await test.step('a tab that was already open, with a filled form', async () => {
     await expectOnlyAva(earlierTab);
@@ -86,7 +86,7 @@ test('a parent who has forgotten the PIN gets out with an e-mailed code', async 
   await family.addChild('Ava');
   const page = await openDevice({ email: family.email });
   await getButton(page, /^Ava/).click();
-  await handOver(page, 'Ava');
+  await handOverDevice(page, 'Ava');
 
   await getButton(page, 'For grown-ups').click();
   for (const wrongPin of ['1111', '2222']) {
@@ -117,7 +117,7 @@ test('a device that is locked to a deleted child can still be unlocked', async (
   const ava = await family.addChild('Ava');
   const page = await openDevice({ email: family.email });
   await getButton(page, /^Ava/).click();
-  await handOver(page, 'Ava');
+  await handOverDevice(page, 'Ava');
 
   await family.upsertRows('children', [{ id: ava.id, deleted: true }]);
   await expect(getText(page, 'Please give this to a grown-up.')).toBeVisible();

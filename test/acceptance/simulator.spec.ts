@@ -1,4 +1,4 @@
-import { handOver } from '../support/childView';
+import { handOverDevice } from '../support/childView';
 import { goOffline } from '../support/device';
 import { getDayInPastMonth, getPastMonth, getToday } from '../support/familyCalendar';
 import { expect, test } from '../support/fixtures';
@@ -48,7 +48,7 @@ async function swipeOverControl(locator, { deltaX, deltaY }) {
 test('a child sees where the money came from', async ({ family, openDevice }) => {
   await seedGrownSavings(family);
   const page = await openChildScreen(family, openDevice);
-  await handOver(page, 'Ava');
+  await handOverDevice(page, 'Ava');
 
   await test.step('the story, by touch and as text', async () => {
     await getButton(page, 'My story').click();
@@ -174,7 +174,7 @@ test('a child celebrates a reached goal once, and cannot buy it', async ({
 }) => {
   const ava = await seedNewSavings(family);
   const page = await openChildScreen(family, openDevice);
-  await handOver(page, 'Ava');
+  await handOverDevice(page, 'Ava');
 
   await family.upsertRows('goals', [
     { childId: ava.id, name: 'Kite', emoji: '🪁', amountMinor: 3_000 },

@@ -8,7 +8,7 @@ export async function enterPin(page: Page, pin: string): Promise<void> {
 }
 
 /** Starting from the Child screen of a device without a PIN, sets `PIN` and locks the app. */
-export async function handOver(page: Page, childName: string): Promise<void> {
+export async function handOverDevice(page: Page, childName: string): Promise<void> {
   await getButton(page, `Hand to ${childName}`).click();
   await enterPin(page, PIN);
   await enterPin(page, PIN);

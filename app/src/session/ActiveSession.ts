@@ -7,8 +7,8 @@ import type { Ports, Unsubscribe } from '../ports';
 import { LiveConnection } from '../sync/LiveConnection';
 import { Replica, type ReplicaView } from '../sync/Replica';
 import { ScopedStorage } from '../sync/ScopedStorage';
-import { synchronize } from '../sync/synchronize';
 import { SyncLoop } from '../sync/SyncLoop';
+import { syncReplica } from '../sync/syncReplica';
 import type { SessionData } from './engineState';
 import { readPreferences, writePreference } from './preferences';
 import type { Identity } from './sessionRecord';
@@ -47,7 +47,7 @@ export class ActiveSession implements ApiClient {
     this.replica = new Replica(this.storage, ports, (view) => this.reportView(view));
     this.api = createApiClient(ports, serverUrl, accessToken);
     const syncApi: ApiClient = { request: (request) => this.sendSyncRequest(request) };
-    this.syncLoop = new SyncLoop(ports.clock, () => synchronize(syncApi, this.replica));
+    this.syncLoop = new SyncLoop(ports.clock, () => syncReplica(syncApi, this.replica));
     this.live = new LiveConnection(ports, credentials, () => this.requestSync());
   }
 

@@ -1,6 +1,6 @@
 import { createChange, type Edit } from '@bank/domain/changes/createChange';
 import type { Draft } from '@bank/domain/changes/draft';
-import { type Refusal, refuse } from '@bank/domain/changes/refusal';
+import { type Refusal, refuseWithReason } from '@bank/domain/changes/refusal';
 import { decideEntry } from '../sync/overlay';
 import type { Engine } from './Engine';
 import { catchStorageError, type NOT_SAVED, type Outcome, SUCCESS } from './outcome';
@@ -17,7 +17,7 @@ export function createBankActions(engine: Engine) {
     /** Returns what `edit` would write, or its refusal. Nothing is saved. */
     checkEdit(edit: Edit): Draft | Refusal {
       const { bank, actor } = engine.store.getState();
-      if (!actor) return refuse('FORBIDDEN');
+      if (!actor) return refuseWithReason('FORBIDDEN');
       return decideEntry(bank, {
         change: createChange(bank, edit, engine.ports.createId(), getNowMs()),
         actor,
@@ -31,7 +31,7 @@ export function createBankActions(engine: Engine) {
     ): Promise<SubmitResult> {
       const { session } = engine;
       const { actor, hasCopy } = engine.store.getState();
-      if (!session || !actor || !hasCopy) return refuse('FORBIDDEN');
+      if (!session || !actor || !hasCopy) return refuseWithReason('FORBIDDEN');
       const failure = await catchStorageError(() =>
         session.replica.queueEdit(edit, actor, options.replacesChangeId),
       );

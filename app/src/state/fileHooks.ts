@@ -1,4 +1,5 @@
-import { BACKUP_LIMITS, BACKUP_TOO_LARGE_MESSAGE } from '@bank/domain/backup/backupFormat';
+import { BACKUP_FILE_LIMIT } from '@bank/domain/backup/backupFormat';
+import type { FileSizeLimit } from '@bank/domain/limits';
 import { BACKUP_PATH, RESTORE_PATH, restoreResponseSchema } from '@bank/domain/protocol/backup';
 import { EXPORT_PATH } from '@bank/domain/protocol/exports';
 import { useMutation } from '@tanstack/react-query';
@@ -25,7 +26,7 @@ export interface LoadedFile {
 /** Resolves to null when the user cancels. An error's message is written for users. */
 export async function pickAndLoadFile(
   files: Files,
-  limit: { maxBytes: number; message: string },
+  limit: FileSizeLimit,
 ): Promise<LoadedFile | null> {
   const throwUnreadable = (cause: unknown) => {
     throw new Error('This file could not be opened. Try again', { cause });
@@ -89,8 +90,7 @@ export function useSaveBackup() {
 
 export function usePickBackup() {
   const { files } = usePorts();
-  const limit = { maxBytes: BACKUP_LIMITS.fileBytes, message: BACKUP_TOO_LARGE_MESSAGE };
-  return useMutation({ mutationFn: () => pickAndLoadFile(files, limit) });
+  return useMutation({ mutationFn: () => pickAndLoadFile(files, BACKUP_FILE_LIMIT) });
 }
 
 export function useRestoreBackup() {

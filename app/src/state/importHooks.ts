@@ -1,4 +1,4 @@
-import { IMPORT_LIMIT_MESSAGES, IMPORT_LIMITS } from '@bank/domain/import/importLimits';
+import { IMPORT_FILE_LIMIT } from '@bank/domain/import/importLimits';
 import {
   type ImportFailure,
   importFailureSchema,
@@ -38,8 +38,7 @@ function useSendImport(file: LoadedFile) {
 
 export function usePickImportFile() {
   const { files } = usePorts();
-  const limit = { maxBytes: IMPORT_LIMITS.fileBytes, message: IMPORT_LIMIT_MESSAGES.fileBytes };
-  return useMutation({ mutationFn: () => pickAndLoadFile(files, limit) });
+  return useMutation({ mutationFn: () => pickAndLoadFile(files, IMPORT_FILE_LIMIT) });
 }
 
 /** `file` must not change while the calling component is mounted. */

@@ -15,7 +15,7 @@ export class SyncLoop {
 
   constructor(
     private readonly clock: Clock,
-    private readonly synchronize: () => Promise<void>,
+    private readonly syncReplica: () => Promise<void>,
   ) {}
 
   /** Resolves to the success of a run that starts after this call. Waiting callers share one run. */
@@ -34,7 +34,7 @@ export class SyncLoop {
     if (this.isStopped) return false;
     this.cancelTimer?.();
     try {
-      await this.synchronize();
+      await this.syncReplica();
       this.failureCount = 0;
       this.scheduleRun(POLL_INTERVAL_MS);
       return true;

@@ -22,7 +22,7 @@ const ConfirmContext = createContext<Confirm | null>(null);
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
-  const confirm = useCallback<Confirm>((options) => {
+  const confirmAction = useCallback<Confirm>((options) => {
     // A dialog does not avoid a keyboard that was open before it.
     Keyboard.dismiss();
     return new Promise((resolve) => setPending({ ...options, resolve }));
@@ -34,7 +34,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   }
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={confirmAction}>
       {children}
       {pending !== null && (
         <Dialog
@@ -65,9 +65,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
 
 /** iOS presents one modal at a time, so do not call the result while another `Dialog` is open. */
 export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
-  if (confirm === null) {
+  const confirmAction = useContext(ConfirmContext);
+  if (confirmAction === null) {
     throw new Error('useConfirm requires a ConfirmProvider ancestor');
   }
-  return confirm;
+  return confirmAction;
 }

@@ -58,7 +58,7 @@ async function enterPin(pin) {
   for (const digit of pin) await pressButton(digit);
 }
 
-async function handOver() {
+async function handOverDevice() {
   await pressButton(/^Ava/);
   await pressButton('Hand to Ava');
   await enterPin('2580');
@@ -115,7 +115,7 @@ test('the native slider redraws the What if? chart', async () => {
 
 test('the PIN pad returns once the delay after three wrong PINs has passed', async () => {
   const { device } = await renderApp({ seed: seedSavings });
-  await handOver();
+  await handOverDevice();
   await pressButton('For grown-ups');
   await enterPin('111122223333');
   expect(await screen.findByText('Try again in 30 seconds.')).toBeOnTheScreen();
@@ -130,7 +130,7 @@ test('with reduced motion, the celebration appears without animating', async () 
   const { server, seeded: ava } = await renderApp({ seed: seedSavings });
   const goal = { id: createId(), childId: ava.id, name: 'Kite', emoji: '🪁', amountMinor: 2_000 };
   await act(async () => server.applyEdit({ table: 'goals', row: goal }));
-  await handOver();
+  await handOverDevice();
 
   await screen.findByText('You did it!');
   const [petal] = screen.getAllByTestId('petal', { includeHiddenElements: true });
@@ -143,7 +143,7 @@ test('two reached goals are celebrated in the same modal', async () => {
     const goal = { id: createId(), childId: ava.id, name, emoji: '🪁', amountMinor: 2_000 };
     await act(async () => server.applyEdit({ table: 'goals', row: goal }));
   }
-  await handOver();
+  await handOverDevice();
   await screen.findByText(/for Kite/);
   const firstModal = screen.UNSAFE_getByType(Modal).instance;
 

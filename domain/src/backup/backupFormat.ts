@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { TABLE_NAMES } from '../bank/tables';
-import { LIMITS, MEGABYTE } from '../limits';
+import { type FileSizeLimit, LIMITS, MEGABYTE } from '../limits';
 
 // A backup is JSON Lines: a header, pages of rows in the order of TABLE_NAMES, and a footer.
 
@@ -8,7 +8,6 @@ const BACKUP_FORMAT = 'children-savings-backup';
 export const BACKUP_VERSION = 1;
 
 export const BACKUP_LIMITS = {
-  fileBytes: 100 * MEGABYTE,
   lineLength: MEGABYTE,
   pageRowCount: 200,
   /** The rows that a restore holds in memory: all but transactions and answered requests. */
@@ -37,4 +36,7 @@ export function createBackupHeader(createdAt: string) {
   return { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt };
 }
 
-export const BACKUP_TOO_LARGE_MESSAGE = 'This file is too large. The most is 100 MB';
+export const BACKUP_FILE_LIMIT: FileSizeLimit = {
+  maxBytes: 100 * MEGABYTE,
+  message: 'This file is too large. The most is 100 MB',
+};

@@ -3,7 +3,13 @@ import { findFamily } from '../bank/queries';
 import type { RowOf, Rows, TableName } from '../bank/tables';
 import { type Change, changeSchema } from './change';
 import { checkDraft, createDraft, type Draft, stageRows } from './draft';
-import { isRefusal, type Refusal, refuse, refuseInvalid, refuseSchemaError } from './refusal';
+import {
+  isRefusal,
+  type Refusal,
+  refuseWithReason,
+  refuseInvalid,
+  refuseSchemaError,
+} from './refusal';
 import type { ChangeContext, RuleContext } from './tableRule';
 import { TABLE_RULES } from './tableRules';
 
@@ -44,13 +50,13 @@ function applyRule<Table extends TableName>(
   context: RuleContext,
 ): Rows | Refusal {
   const rule = TABLE_RULES[table];
-  if (current?.deleted) return row.deleted ? {} : refuse('DELETED');
-  if (row.deleted) return current ? rule.remove(current, context) : refuse('NOT_FOUND');
+  if (current?.deleted) return row.deleted ? {} : refuseWithReason('DELETED');
+  if (row.deleted) return current ? rule.remove(current, context) : refuseWithReason('NOT_FOUND');
 
   const definedEntries = Object.entries(row).filter(([, value]) => value !== undefined);
   const patch = rule.patchSchema.safeParse(Object.fromEntries(definedEntries));
   if (!patch.success) return refuseSchemaError(patch.error);
-  if (context.isStale && !rule.resolvesConflicts) return refuse('SUPERSEDED');
+  if (context.isStale && !rule.resolvesConflicts) return refuseWithReason('SUPERSEDED');
 
   const rows = current
     ? rule.update(current, patch.data, context)
@@ -70,8 +76,9 @@ export function stageChange(
   const change = changeSchema.safeParse(input);
   if (!change.success) return refuseSchemaError(change.error);
   const { table, row } = change.data;
-  if (actor.role === 'CHILD' && (table !== 'requests' || row.deleted)) return refuse('FORBIDDEN');
-  if (table !== 'families' && !findFamily(bank)) return refuse('NOT_FOUND');
+  if (actor.role === 'CHILD' && (table !== 'requests' || row.deleted))
+    return refuseWithReason('FORBIDDEN');
+  if (table !== 'families' && !findFamily(bank)) return refuseWithReason('NOT_FOUND');
 
   const current = findChangedRow(bank, table, row.id);
   const changeMs = Date.parse(row.updatedAt);

@@ -8,7 +8,7 @@ import type { Ledger } from '../ledger/ledger';
 import { getSignedMills, type Transaction } from '../ledger/transaction';
 import { LIMITS } from '../limits';
 import { type Mills, toAmount } from '../money/mills';
-import { type Refusal, refuse, refuseAtLimit } from './refusal';
+import { type Refusal, refuseWithReason, refuseAtLimit } from './refusal';
 
 /** Rows to write together, and the bank as it is once they are written. */
 export interface Draft {
@@ -72,5 +72,5 @@ export function checkDraft(before: Bank, draft: Draft): Draft | Refusal {
   const isOverdrawn = listEarliestChangedDays(before, draft).some(
     ({ ledger, day }) => getLowestBalanceFrom(ledger, day) < 0,
   );
-  return isOverdrawn ? refuse('NOT_ENOUGH_MONEY', 'amountMinor') : draft;
+  return isOverdrawn ? refuseWithReason('NOT_ENOUGH_MONEY', 'amountMinor') : draft;
 }

@@ -2,7 +2,7 @@ import type { Bank } from '../bank/bank';
 import { getFamily, getFamilyScale } from '../bank/queries';
 import { type Amount, getAmountMills, getExactScale } from '../money/mills';
 import { checkAmountRange } from '../money/parseAmount';
-import { type Refusal, refuse, refuseInvalid } from './refusal';
+import { type Refusal, refuseWithReason, refuseInvalid } from './refusal';
 
 /**
  * Narrows the patch of a new row. The first of `fields` is one that edits never send, so a patch
@@ -15,7 +15,7 @@ export function requireFields<Patch extends object, Field extends keyof Patch & 
   const missing = fields.find((field) => patch[field] === undefined);
   if (missing === undefined) return patch as Patch & Required<Pick<Patch, Field>>;
   return missing === fields[0]
-    ? refuse('NOT_FOUND', missing)
+    ? refuseWithReason('NOT_FOUND', missing)
     : refuseInvalid(missing, `${missing} is required`);
 }
 
@@ -36,8 +36,8 @@ export function checkReference(
   row: { deleted: boolean } | undefined,
   field: string,
 ): Refusal | null {
-  if (!row) return refuse('NOT_FOUND', field);
-  return row.deleted ? refuse('DELETED', field) : null;
+  if (!row) return refuseWithReason('NOT_FOUND', field);
+  return row.deleted ? refuseWithReason('DELETED', field) : null;
 }
 
 /**

@@ -31,7 +31,7 @@ export interface Refusal {
   field?: string;
 }
 
-export function refuse(reason: RefusalReason, field?: string): Refusal {
+export function refuseWithReason(reason: RefusalReason, field?: string): Refusal {
   return { ok: false, reason, message: REFUSAL_MESSAGES[reason], field };
 }
 
@@ -44,7 +44,7 @@ export function refuseAtLimit(message: string): Refusal {
 }
 
 export function refuseSchemaError({ issues: [issue] }: z.ZodError): Refusal {
-  return issue ? refuseInvalid(issue.path.join('.'), issue.message) : refuse('INVALID');
+  return issue ? refuseInvalid(issue.path.join('.'), issue.message) : refuseWithReason('INVALID');
 }
 
 export function isRefusal(result: object): result is Refusal {

@@ -4,7 +4,7 @@ import { getFamily, getFamilyScale, getFamilyToday, listChildLedgers } from '../
 import { mapTables, type Rows } from '../bank/tables';
 import { getMonth } from '../calendar/month';
 import { checkUnchanged, requireFields, resolveAmount } from '../changes/fieldChecks';
-import { isRefusal, type Refusal, refuse, refuseInvalid } from '../changes/refusal';
+import { isRefusal, type Refusal, refuseWithReason, refuseInvalid } from '../changes/refusal';
 import type { RuleContext, TableRule } from '../changes/tableRule';
 import type { Account, AccountType } from '../ledger/account';
 import { LIMITS } from '../limits';
@@ -85,7 +85,8 @@ export const childRule: TableRule<Child, Patch> = {
         'everydayAccountId and savingsAccountId must be two new ids',
       );
     }
-    if (bank.children.listLive().length >= LIMITS.childCount) return refuse('TOO_MANY_CHILDREN');
+    if (bank.children.listLive().length >= LIMITS.childCount)
+      return refuseWithReason('TOO_MANY_CHILDREN');
 
     const defaults = { familyId: getFamily(bank).id, ...NO_TEACHING, scale: getFamilyScale(bank) };
     const child = patchChild(

@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import { createRowFields } from '../bank/fields';
-import { refuse, refuseInvalid, refuseSchemaError } from '../changes/refusal';
+import { refuseWithReason, refuseInvalid, refuseSchemaError } from '../changes/refusal';
 import type { TableRule } from '../changes/tableRule';
 import { getCurrencyScale } from '../money/currencies';
 import { type Family, familySchema } from './family';
@@ -39,7 +39,7 @@ export const familyRule: TableRule<Family, z.infer<typeof patchSchema>> = {
   update(current, { id, ...patch }, { isStale, timestamp }) {
     const isSecondSetup = id !== current.id && setupSchema.safeParse(patch).success;
     if (isSecondSetup) return {};
-    if (isStale) return refuse('SUPERSEDED');
+    if (isStale) return refuseWithReason('SUPERSEDED');
     const scale = getCurrencyScale(patch.currency ?? current.currency);
     const finestScale = scale > current.finestScale ? scale : current.finestScale;
     return { families: [{ ...current, ...patch, finestScale, updatedAt: timestamp }] };

@@ -9,7 +9,7 @@ import { formatDecimal } from '../money/formatMoney';
 import type { Day } from '../calendar/day';
 import { type Mills, sumMills } from '../money/mills';
 import type { ImportProblem } from '../protocol/imports';
-import { type AccountEntry, getEarliestDay } from './entry';
+import { type AccountEntry, getEarliestDay } from './fileEntry';
 import type { IdentifiedEntry } from './findDuplicates';
 
 /** It reads only transactions dated `day` or later. */

@@ -4,7 +4,7 @@ import { formatDecimal } from '../money/formatMoney';
 import { type Mills, type Scale, sumMills, toMills } from '../money/mills';
 import { checkAmountRange } from '../money/parseAmount';
 import type { ImportFix, ImportProblem } from '../protocol/imports';
-import { type AccountEntry, orientOldestFirst, reverseRows } from './entry';
+import { type AccountEntry, orientOldestFirst, reverseRows } from './fileEntry';
 
 interface BalanceContext {
   /** The account's balance in the bank before the file's first day. */

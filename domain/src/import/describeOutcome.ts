@@ -62,7 +62,7 @@ export function describeFailure(
 ): ImportFailure {
   const sorted = [...problems].sort((left, right) => (left.line ?? 0) - (right.line ?? 0));
   return {
-    message: sorted.slice(0, 1).map(formatProblem).join(),
+    message: sorted[0] ? formatProblem(sorted[0]) : '',
     problemCount: problems.length,
     problems: sorted.slice(0, listedCount),
     reading,

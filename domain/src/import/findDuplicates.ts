@@ -2,7 +2,7 @@ import { deriveId } from '../bank/deriveId';
 import type { Day } from '../calendar/day';
 import { getSignedMills, type Transaction } from '../ledger/transaction';
 import type { Mills } from '../money/mills';
-import type { AccountEntry } from './entry';
+import type { AccountEntry } from './fileEntry';
 
 // An imported transaction's id is a fingerprint of the entry as the file had it, followed by the
 // end of the import's id. The fingerprint recognises the entry after an edit or a deletion, and

@@ -74,7 +74,8 @@ function getNamedRole(header: Cell, sample: readonly Cell[]): ColumnRole {
 }
 
 function countDirections(roles: readonly ColumnRole[]): number {
-  return Number(roles.includes('moneyIn')) + Number(roles.includes('moneyOut'));
+  const directions: ColumnRole[] = ['moneyIn', 'moneyOut'];
+  return directions.filter((direction) => roles.includes(direction)).length;
 }
 
 function isKindColumn(sample: readonly Cell[]): boolean {

@@ -2,7 +2,7 @@ import type { Bank } from '../bank/bank';
 import { addDays } from '../calendar/day';
 import { type BankScope, EMPTY_SCOPE } from '../changes/scope';
 import { findChildByName } from '../family/childName';
-import { type FileEntry, getEarliestDay } from './entry';
+import { type FileEntry, getEarliestDay } from './fileEntry';
 
 /** The live rows that `decideImport` reads. `bank` holds the resident tables. */
 export function getImportScope(

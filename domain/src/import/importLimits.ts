@@ -1,7 +1,6 @@
-import { MEGABYTE } from '../limits';
+import { type FileSizeLimit, MEGABYTE } from '../limits';
 
 export const IMPORT_LIMITS = {
-  fileBytes: 20 * MEGABYTE,
   unpackedBytes: 64 * MEGABYTE,
   rowCount: 150_000,
   /** Blank rows included. It is the height of an Excel sheet. */
@@ -14,9 +13,13 @@ export const IMPORT_LIMITS = {
 } as const;
 
 export const IMPORT_LIMIT_MESSAGES = {
-  fileBytes: 'This file is too large. The most is 20 MB',
   unpackedBytes: 'This workbook is too large. The most is 64 MB once unpacked',
   rowCount: 'This file has too many rows. The most is 150,000',
   columnCount: 'This file has too many columns. The most is 100',
   cellCount: 'This file has too many cells. The most is 3,000,000',
 } as const;
+
+export const IMPORT_FILE_LIMIT: FileSizeLimit = {
+  maxBytes: 20 * MEGABYTE,
+  message: 'This file is too large. The most is 20 MB',
+};

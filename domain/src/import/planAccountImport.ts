@@ -5,7 +5,7 @@ import { isManualKind, type Transaction } from '../ledger/transaction';
 import type { ImportOptions, ImportProblem } from '../protocol/imports';
 import { getBalanceBefore, listClosedMonthProblems } from './checkAgainstLedger';
 import { checkBalanceColumn } from './checkBalanceColumn';
-import { type AccountEntry, getEarliestDay } from './entry';
+import { type AccountEntry, getEarliestDay } from './fileEntry';
 import { findDuplicates, type IdentifiedEntry } from './findDuplicates';
 import { checkPaidThrough } from './interestPaidThrough';
 import { isProblem } from './readRow';

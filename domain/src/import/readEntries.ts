@@ -2,7 +2,7 @@ import type { Day } from '../calendar/day';
 import { type Mills, sumMills } from '../money/mills';
 import type { ImportProblem } from '../protocol/imports';
 import { AMOUNT_ROLES, getCell } from './columnRoles';
-import type { FileEntry } from './entry';
+import type { FileEntry } from './fileEntry';
 import {
   createEntries,
   isProblem,

@@ -9,7 +9,7 @@ import { type AmountSyntax, checkAmountRange } from '../money/parseAmount';
 import type { ImportFix, ImportProblem } from '../protocol/imports';
 import { isBlankAmount, parseAmountCell, parseRoundedCell } from './amountCells';
 import { AMOUNT_ROLES, getCell, type Table } from './columnRoles';
-import type { FileEntry } from './entry';
+import type { FileEntry } from './fileEntry';
 import { getEntryKind, getSignedAmount, type KindConvention, type StatedAmount } from './readKinds';
 import { type Cell, getExcerpt, type SheetRow } from './sheet';
 

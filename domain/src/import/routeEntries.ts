@@ -9,7 +9,7 @@ import { findChildByName } from '../family/childName';
 import { groupBy } from '../groupBy';
 import type { Account, AccountType } from '../ledger/account';
 import type { ImportProblem } from '../protocol/imports';
-import type { AccountEntry, FileEntry } from './entry';
+import type { AccountEntry, FileEntry } from './fileEntry';
 import { getExcerpt, indexLabels, normaliseLabel } from './sheet';
 
 const TYPES_BY_LABEL = indexLabels<AccountType>({

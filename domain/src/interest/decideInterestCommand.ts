@@ -10,7 +10,7 @@ import {
   listEarliestChangedDays,
   stageRows,
 } from '../changes/draft';
-import { isRefusal, type Refusal, refuse } from '../changes/refusal';
+import { isRefusal, type Refusal, refuseWithReason } from '../changes/refusal';
 import type { ChangeContext } from '../changes/tableRule';
 import { isMonthClosed } from '../ledger/ledger';
 import type { InterestCommand } from './interestCommand';
@@ -56,17 +56,18 @@ export function decideInterestCommand(
   command: InterestCommand,
   context: InterestContext,
 ): InterestDecision | Refusal {
-  if (context.actor.role === 'CHILD') return refuse('FORBIDDEN');
+  if (context.actor.role === 'CHILD') return refuseWithReason('FORBIDDEN');
   if (command.type === 'CORRECT') return decideCorrection(bank, command.change, context);
 
   const accountIds = [...new Set(command.accountIds)];
-  if (!accountIds.every((id) => bank.ledgers.has(id))) return refuse('NOT_FOUND', 'accountIds');
+  if (!accountIds.every((id) => bank.ledgers.has(id)))
+    return refuseWithReason('NOT_FOUND', 'accountIds');
   if (command.month > getLastCompletedMonth(getFamilyToday(bank, context.nowMs))) {
-    return refuse('MONTH_NOT_COMPLETE', 'month');
+    return refuseWithReason('MONTH_NOT_COMPLETE', 'month');
   }
   const ledgers = accountIds.map((id) => getLedger(bank, id));
   if (command.type === 'RUN' && ledgers.some((ledger) => isMonthClosed(ledger, command.month))) {
-    return refuse('ALREADY_CALCULATED');
+    return refuseWithReason('ALREADY_CALCULATED');
   }
   const plans = ledgers.map((ledger) => planReplay(ledger, command.type, command.month));
   return replayPlans(bank, createDraft(bank), plans, context);

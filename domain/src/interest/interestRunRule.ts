@@ -1,6 +1,6 @@
 import { getLedger } from '../bank/queries';
 import { readOnlyRule } from '../changes/readOnlyRule';
-import { refuse } from '../changes/refusal';
+import { refuseWithReason } from '../changes/refusal';
 import type { TableRule } from '../changes/tableRule';
 import { isMonthImported } from '../ledger/ledger';
 import type { InterestRun } from './interestRun';
@@ -11,7 +11,7 @@ export const interestRunRule: TableRule<InterestRun, object> = {
   ...readOnlyRule,
   remove(current, { bank, timestamp }) {
     const ledger = getLedger(bank, current.accountId);
-    if (isMonthImported(ledger, current.month)) return refuse('MONTH_CLOSED');
+    if (isMonthImported(ledger, current.month)) return refuseWithReason('MONTH_CLOSED');
     return deleteRuns(ledger, [current], timestamp);
   },
 };

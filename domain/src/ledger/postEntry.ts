@@ -2,7 +2,7 @@ import type { Bank } from '../bank/bank';
 import { getChildLedger, getFamilyToday, getLedger } from '../bank/queries';
 import type { Rows } from '../bank/tables';
 import { getMonth } from '../calendar/month';
-import { type Refusal, refuse, refuseAtLimit } from '../changes/refusal';
+import { type Refusal, refuseWithReason, refuseAtLimit } from '../changes/refusal';
 import type { RuleContext } from '../changes/tableRule';
 import { LIMITS } from '../limits';
 import { getBalanceMills, getOtherAccountType } from './account';
@@ -37,7 +37,7 @@ export function checkMonthsOpen(
   const hasLockedMonth = transactions.some((row) =>
     isLocked(getLedger(bank, row.accountId), getMonth(row.date)),
   );
-  return hasLockedMonth ? refuse('MONTH_CLOSED', 'date') : null;
+  return hasLockedMonth ? refuseWithReason('MONTH_CLOSED', 'date') : null;
 }
 
 function exceedsBalanceLimit(bank: Bank, row: Transaction): boolean {
@@ -50,7 +50,8 @@ function exceedsBalanceLimit(bank: Bank, row: Transaction): boolean {
 /** Checks a new or edited manual entry, and returns its rows. */
 export function writeEntry(transaction: Transaction, context: RuleContext): Rows | Refusal {
   const { bank, nowMs } = context;
-  if (transaction.date > getFamilyToday(bank, nowMs)) return refuse('FUTURE_DATE', 'date');
+  if (transaction.date > getFamilyToday(bank, nowMs))
+    return refuseWithReason('FUTURE_DATE', 'date');
   const transactions = listEntryRows(bank, transaction);
   if (transactions.some((row) => exceedsBalanceLimit(bank, row))) {
     return refuseAtLimit('An account can hold at most 100,000,000,000');

@@ -6,7 +6,7 @@ import {
   requireFields,
   resolveAmount,
 } from '../changes/fieldChecks';
-import { isRefusal, type Refusal, refuse, refuseInvalid } from '../changes/refusal';
+import { isRefusal, type Refusal, refuseWithReason, refuseInvalid } from '../changes/refusal';
 import type { RuleContext, TableRule } from '../changes/tableRule';
 import { checkMonthsOpen, listEntryRows, postEntry, writeEntry } from './postEntry';
 import { isManualKind, manualKindSchema, type Transaction, transactionSchema } from './transaction';
@@ -33,7 +33,7 @@ function checkEditable(current: Transaction, context: RuleContext): Refusal | nu
 /** An undo queued behind a delete that was refused would otherwise double the entry. */
 function checkOriginalDeleted(copyOfId: string | undefined, { bank }: RuleContext): Refusal | null {
   if (copyOfId === undefined || bank.transactions.get(copyOfId)?.deleted) return null;
-  return refuse('NOT_DELETED', 'copyOfId');
+  return refuseWithReason('NOT_DELETED', 'copyOfId');
 }
 
 /** A change with `counterpartId` is a transfer: it writes, edits and deletes both rows together. */

@@ -6,7 +6,7 @@ import { checkReference, requireFields, resolveAmount } from '../changes/fieldCh
 import {
   isRefusal,
   type Refusal,
-  refuse,
+  refuseWithReason,
   refuseInvalid,
   refuseSchemaError,
 } from '../changes/refusal';
@@ -31,14 +31,14 @@ function resolveJobContent(
 ): Content | Refusal {
   if (!jobId) return refuseInvalid('jobId', 'jobId is required');
   if (!week || week !== getWeekStart(week)) return refuseInvalid('week', 'week must be a Monday');
-  if (week > getFamilyToday(bank, nowMs)) return refuse('FUTURE_DATE', 'week');
+  if (week > getFamilyToday(bank, nowMs)) return refuseWithReason('FUTURE_DATE', 'week');
   const job = bank.jobs.get(jobId);
-  if (!job || !isJobOfferedTo(job, childId)) return refuse('NOT_FOUND', 'jobId');
-  if (job.deleted) return refuse('DELETED', 'jobId');
+  if (!job || !isJobOfferedTo(job, childId)) return refuseWithReason('NOT_FOUND', 'jobId');
+  if (job.deleted) return refuseWithReason('DELETED', 'jobId');
   if (id !== getJobRequestId(job, childId, week)) {
     return refuseInvalid('id', 'id must be derived from jobId, childId and week');
   }
-  if (isJobPaid(job, week)) return refuse('ALREADY_PAID');
+  if (isJobPaid(job, week)) return refuseWithReason('ALREADY_PAID');
   return {
     amountMinor: job.amountMinor,
     scale: job.scale,

@@ -2,7 +2,7 @@ import { deriveId } from '../bank/deriveId';
 import { getChildLedger } from '../bank/queries';
 import type { Rows } from '../bank/tables';
 import { type Day, getWeekStart } from '../calendar/day';
-import { isRefusal, type Refusal, refuse } from '../changes/refusal';
+import { isRefusal, type Refusal, refuseWithReason } from '../changes/refusal';
 import type { RuleContext } from '../changes/tableRule';
 import { DEFAULT_GOAL_EMOJI } from '../goals/goal';
 import { goalRule } from '../goals/goalRule';
@@ -20,9 +20,9 @@ function payJob(request: ChildRequest, date: Day, context: RuleContext): Rows | 
   const { bank } = context;
   const { jobId, week } = request;
   const job = jobId === null ? undefined : bank.jobs.get(jobId);
-  if (!job || week === null) return refuse('NOT_FOUND', 'jobId');
+  if (!job || week === null) return refuseWithReason('NOT_FOUND', 'jobId');
   const id = getJobPaymentId(job, week);
-  if (bank.transactions.get(id)) return refuse('ALREADY_PAID');
+  if (bank.transactions.get(id)) return refuseWithReason('ALREADY_PAID');
 
   const payment = postEntry(
     { ...getEntryFields(request, date, context), id, kind: 'LODGEMENT' },

@@ -1,7 +1,13 @@
 import { getFamilyToday, listChildWaitingRequests } from '../bank/queries';
 import type { Rows } from '../bank/tables';
 import { checkUnchanged } from '../changes/fieldChecks';
-import { isRefusal, type Refusal, refuse, refuseAtLimit, refuseInvalid } from '../changes/refusal';
+import {
+  isRefusal,
+  type Refusal,
+  refuseWithReason,
+  refuseAtLimit,
+  refuseInvalid,
+} from '../changes/refusal';
 import type { RuleContext, TableRule } from '../changes/tableRule';
 import type { Actor } from '../family/actor';
 import { LIMITS } from '../limits';
@@ -34,7 +40,7 @@ function applyStatus(
   if (status === 'WAITING') return saveAsWaiting(request, context);
   const today = getFamilyToday(context.bank, context.nowMs);
   const decidedOn = patch.decidedOn ?? today;
-  if (decidedOn > today) return refuse('FUTURE_DATE', 'decidedOn');
+  if (decidedOn > today) return refuseWithReason('FUTURE_DATE', 'decidedOn');
   const rows = status === 'APPROVED' ? fulfilRequest(request, decidedOn, context) : {};
   if (isRefusal(rows)) return rows;
   return {
@@ -62,13 +68,13 @@ export const requestRule: TableRule<ChildRequest, RequestPatch> = {
   resolvesConflicts: true,
 
   create(id, patch, context) {
-    if (isForbidden(context.actor, patch.childId, patch)) return refuse('FORBIDDEN');
+    if (isForbidden(context.actor, patch.childId, patch)) return refuseWithReason('FORBIDDEN');
     const request = createRequest(id, patch, context);
     return isRefusal(request) ? request : applyStatus(request, patch, context);
   },
 
   update(current, patch, context) {
-    if (isForbidden(context.actor, current.childId, patch)) return refuse('FORBIDDEN');
+    if (isForbidden(context.actor, current.childId, patch)) return refuseWithReason('FORBIDDEN');
     const contentFields = [
       'childId',
       'kind',
@@ -88,7 +94,9 @@ export const requestRule: TableRule<ChildRequest, RequestPatch> = {
     const followsDecline = current.status === 'DECLINED' && !context.isStale;
     if (followsDecline && current.kind === 'JOB') return reopenJobRequest(current, patch, context);
     if (status === 'WAITING') return {};
-    return followsDecline ? applyStatus(current, patch, context) : refuse('ALREADY_DECIDED');
+    return followsDecline
+      ? applyStatus(current, patch, context)
+      : refuseWithReason('ALREADY_DECIDED');
   },
 
   remove: () => refuseInvalid('deleted', 'A request is declined, not deleted'),

@@ -11,7 +11,13 @@ import {
   requireFields,
   resolveAmount,
 } from '../changes/fieldChecks';
-import { isRefusal, type Refusal, refuse, refuseAtLimit, refuseInvalid } from '../changes/refusal';
+import {
+  isRefusal,
+  type Refusal,
+  refuseWithReason,
+  refuseAtLimit,
+  refuseInvalid,
+} from '../changes/refusal';
 import type { RuleContext, TableRule } from '../changes/tableRule';
 import { checkMonthsOpen } from '../ledger/postEntry';
 import { LIMITS } from '../limits';
@@ -40,7 +46,7 @@ export function getNewScheduleId(bank: Bank, childId: string): string {
 function saveWithBackPay(saved: Schedule, { bank, nowMs }: RuleContext): Rows | Refusal {
   const { schedule, payments } = settleSchedule(bank, saved, nowMs);
   if (checkMonthsOpen(payments, { bank, isCorrection: false })) {
-    const refusal = refuse('MONTH_CLOSED', 'startDate');
+    const refusal = refuseWithReason('MONTH_CLOSED', 'startDate');
     return { ...refusal, message: `${refusal.message}. Start after the last calculated month` };
   }
   return { schedules: [schedule], transactions: payments };
@@ -81,7 +87,7 @@ export const scheduleRule: TableRule<Schedule, z.infer<typeof patchSchema>> = {
     if (isRefusal(amount)) return amount;
     const today = getFamilyToday(bank, nowMs);
     const fromDay = current.paused && resumedOn ? resumedOn : today;
-    if (fromDay > today) return refuse('FUTURE_DATE', 'resumedOn');
+    if (fromDay > today) return refuseWithReason('FUTURE_DATE', 'resumedOn');
     const due = settleSchedule(bank, current, nowMs);
     const paidThrough = getPaidThroughAfterEdit(due.schedule, fromDay);
     const rows = saveWithBackPay(

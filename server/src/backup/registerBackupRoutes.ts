@@ -1,4 +1,4 @@
-import { BACKUP_LIMITS, BACKUP_TOO_LARGE_MESSAGE } from '@bank/domain/backup/backupFormat';
+import { BACKUP_FILE_LIMIT } from '@bank/domain/backup/backupFormat';
 import { BackupReader } from '@bank/domain/backup/BackupReader';
 import { isRefusal } from '@bank/domain/changes/refusal';
 import { createMember, type User } from '@bank/domain/family/member';
@@ -14,8 +14,6 @@ import type { ServerContext } from '../ServerContext';
 import { getMembership, getUser } from '../sessions/requestIdentity';
 import { createBackup } from './createBackup';
 import { readBackupLines } from './readBackupLines';
-
-const FILE_LIMIT = { maxBytes: BACKUP_LIMITS.fileBytes, message: BACKUP_TOO_LARGE_MESSAGE };
 
 /** Throws `RefusalError`, which rolls back the rows written so far. */
 async function restoreBackup(family: LockedFamily, file: Buffer, user: User, now: Date) {
@@ -56,7 +54,7 @@ export function registerBackupRoutes(api: Api, context: ServerContext): void {
     },
   );
 
-  registerUploadRoute(api, FILE_LIMIT, (scope) =>
+  registerUploadRoute(api, BACKUP_FILE_LIMIT, (scope) =>
     scope.post(
       RESTORE_PATH,
       {

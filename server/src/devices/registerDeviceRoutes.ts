@@ -1,4 +1,4 @@
-import { refuse } from '@bank/domain/changes/refusal';
+import { refuseWithReason } from '@bank/domain/changes/refusal';
 import { canManageDevice } from '@bank/domain/family/permissions';
 import { devicesResponseSchema } from '@bank/domain/protocol/devices';
 import { type Api, NO_CONTENT } from '../http/Api';
@@ -37,7 +37,8 @@ export function registerDeviceRoutes(api: Api, context: ServerContext): void {
       const devices = await listDevices(context, familyId, getSession(request).id);
       const device = devices.find((candidate) => candidate.id === id);
       if (!device) throw new HttpError(404, 'This device is not signed in');
-      if (!canManageDevice(actor, device.actor)) throw new RefusalError(refuse('FORBIDDEN'));
+      if (!canManageDevice(actor, device.actor))
+        throw new RefusalError(refuseWithReason('FORBIDDEN'));
 
       await context.db.deleteFrom('sessions').where('id', '=', id).execute();
       return reply.code(204).send(null);

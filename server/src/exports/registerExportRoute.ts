@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { refuse } from '@bank/domain/changes/refusal';
+import { refuseWithReason } from '@bank/domain/changes/refusal';
 import { EMPTY_SCOPE } from '@bank/domain/changes/scope';
 import { EXPORT_HEADER, getExportCells } from '@bank/domain/export/exportCells';
 import type { Actor } from '@bank/domain/family/actor';
@@ -36,7 +36,7 @@ async function exportTransactions(
 ): Promise<Readable> {
   const bank = filterVisibleBank(await family.loadBank(EMPTY_SCOPE), actor);
   if (accountId && !bank.ledgers.has(accountId)) {
-    throw new RefusalError(refuse('NOT_FOUND', 'accountId'));
+    throw new RefusalError(refuseWithReason('NOT_FOUND', 'accountId'));
   }
   const accountIds = accountId ? [accountId] : [...bank.ledgers.keys()];
   const pages = readRowPages(family, {

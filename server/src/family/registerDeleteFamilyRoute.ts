@@ -1,4 +1,4 @@
-import { refuse } from '@bank/domain/changes/refusal';
+import { refuseWithReason } from '@bank/domain/changes/refusal';
 import { type LockedFamily, withFamilyLock } from '../bank/withFamilyLock';
 import { lockUserWithoutFamily } from '../bank/withNewFamily';
 import type { Db } from '../database/Tables';
@@ -37,7 +37,7 @@ export function registerDeleteFamilyRoute(api: Api, context: ServerContext): voi
     },
     async (request, reply) => {
       const { actor, familyId } = getSession(request);
-      if (actor.role !== 'OWNER') throw new RefusalError(refuse('FORBIDDEN'));
+      if (actor.role !== 'OWNER') throw new RefusalError(refuseWithReason('FORBIDDEN'));
       if (familyId === null) {
         await context.db.transaction().execute((db) => deleteUserWithoutFamily(db, actor.id));
       } else {

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { FileSizeLimit } from '@bank/domain/limits';
 import type { FastifyError } from 'fastify';
 import { z } from 'zod';
 import type { Api } from './Api';
@@ -17,7 +18,7 @@ export const UPLOAD_SCHEMA = {
 /** Calls `addRoute` in a scope in which a body of any content type arrives as a Buffer. */
 export function registerUploadRoute(
   api: Api,
-  limit: { maxBytes: number; message: string },
+  limit: FileSizeLimit,
   addRoute: (scope: Api) => void,
 ): void {
   api.register(async (scope: Api) => {

@@ -1,11 +1,11 @@
 import { type Bank, putRows } from '@bank/domain/bank/bank';
 import { getFamily, getFamilyToday } from '@bank/domain/bank/queries';
-import { refuse } from '@bank/domain/changes/refusal';
+import { refuseWithReason } from '@bank/domain/changes/refusal';
 import { type BankScope, EMPTY_SCOPE } from '@bank/domain/changes/scope';
 import type { ChangeContext } from '@bank/domain/changes/tableRule';
 import { decideImport } from '@bank/domain/import/decideImport';
 import { getImportScope } from '@bank/domain/import/getImportScope';
-import { IMPORT_LIMIT_MESSAGES, IMPORT_LIMITS } from '@bank/domain/import/importLimits';
+import { IMPORT_FILE_LIMIT } from '@bank/domain/import/importLimits';
 import { readSheets } from '@bank/domain/import/readSheets';
 import {
   importFailureSchema,
@@ -25,8 +25,6 @@ import type { ServerContext } from '../ServerContext';
 import { getMembership } from '../sessions/requestIdentity';
 import { ImportError } from './ImportError';
 import { readFileSheets } from './readFileSheets';
-
-const FILE_LIMIT = { maxBytes: IMPORT_LIMITS.fileBytes, message: IMPORT_LIMIT_MESSAGES.fileBytes };
 
 /** Adds `scope` to `base`, with the imported transactions that an edit may have moved out of it. */
 async function loadImportBank(family: LockedFamily, scope: BankScope, base: Bank): Promise<Bank> {
@@ -51,7 +49,7 @@ async function importSheets(
 ) {
   const resident = await family.loadBank(EMPTY_SCOPE);
   if (options.accountId && !resident.ledgers.has(options.accountId)) {
-    throw new RefusalError(refuse('NOT_FOUND', 'accountId'));
+    throw new RefusalError(refuseWithReason('NOT_FOUND', 'accountId'));
   }
   const file = readSheets(sheets, options, {
     scale: getFamily(resident).finestScale,
@@ -68,7 +66,7 @@ async function importSheets(
 }
 
 export function registerImportRoute(api: Api, context: ServerContext): void {
-  registerUploadRoute(api, FILE_LIMIT, (scope) =>
+  registerUploadRoute(api, IMPORT_FILE_LIMIT, (scope) =>
     scope.post(
       IMPORTS_PATH,
       {

@@ -6,6 +6,7 @@ import { UnreadableFileError } from './ImportError';
 /** DEFLATE expands at most about 1,000 times, which bounds the output of one chunk. */
 const CHUNK_BYTES = 8 * 1024;
 const MAX_PART_COUNT = 2_000;
+const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const XML_PART = /\.(xml|rels)$/;
 /** The address of a row or a cell. The second group matches when the element is empty. */
 const ADDRESS_ATTRIBUTE = /(?<!\sxmlns)[\s:"']r\s*=\s*["']([^"']*)["'](\s+s="\d+"\s*\/>|\s*\/>)?/g;
@@ -40,8 +41,13 @@ function inflateXmlParts(bytes: Buffer): Map<string, Buffer> {
   return parts;
 }
 
+/** "A" gives 1, and "AA" gives 27. */
 function getColumnNumber(letters: string): number {
-  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
+  let columnNumber = 0;
+  for (const letter of letters) {
+    columnNumber = columnNumber * COLUMN_LETTERS.length + COLUMN_LETTERS.indexOf(letter) + 1;
+  }
+  return columnNumber;
 }
 
 function measureSheet(xml: string): { rowCount: number; columnCount: number } {

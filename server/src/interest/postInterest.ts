@@ -1,6 +1,6 @@
 import type { Bank } from '@bank/domain/bank/bank';
 import type { Change } from '@bank/domain/changes/change';
-import { isRefusal, type Refusal, refuse } from '@bank/domain/changes/refusal';
+import { isRefusal, type Refusal, refuseWithReason } from '@bank/domain/changes/refusal';
 import {
   EMPTY_SCOPE,
   getCorrectionScope,
@@ -50,7 +50,7 @@ async function postEachAccount(
     else return result;
   }
   if (calculatedAccountIds.length === 0) return { ok: true, runs };
-  return { ...refuse('ALREADY_CALCULATED'), accountIds: calculatedAccountIds };
+  return { ...refuseWithReason('ALREADY_CALCULATED'), accountIds: calculatedAccountIds };
 }
 
 /** Posts `command` for all of its accounts, or for none when any of them refuses it. */

@@ -1,5 +1,5 @@
 import { markDeleted } from '@bank/domain/bank/fields';
-import { refuse } from '@bank/domain/changes/refusal';
+import { refuseWithReason } from '@bank/domain/changes/refusal';
 import { EMPTY_SCOPE } from '@bank/domain/changes/scope';
 import { canRemoveMember } from '@bank/domain/family/permissions';
 import { withMemberLock } from '../bank/withFamilyLock';
@@ -17,7 +17,7 @@ export function removeMember(
     const bank = await family.loadBank({ ...EMPTY_SCOPE, ids: { members: [memberId] } });
     const member = bank.members.getLive(memberId);
     if (!member) throw new HttpError(404, 'They are not in this bank');
-    if (!canRemoveMember(actor, member)) throw new RefusalError(refuse('FORBIDDEN'));
+    if (!canRemoveMember(actor, member)) throw new RefusalError(refuseWithReason('FORBIDDEN'));
 
     const timestamp = context.clock.now().toISOString();
     await family.writeRows({ members: [markDeleted({ ...member, email: null }, timestamp)] });

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@bank/domain/calendar/durations';
-import { refuse } from '@bank/domain/changes/refusal';
+import { refuseWithReason } from '@bank/domain/changes/refusal';
 import type { Actor } from '@bank/domain/family/actor';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -38,7 +38,8 @@ async function authorizeRequest(context: ServerContext, request: FastifyRequest)
   if (access === 'session') return;
 
   const { actor } = getMembership(request);
-  if (!ALLOWED_ROLES[access].includes(actor.role)) throw new RefusalError(refuse('FORBIDDEN'));
+  if (!ALLOWED_ROLES[access].includes(actor.role))
+    throw new RefusalError(refuseWithReason('FORBIDDEN'));
 }
 
 /**

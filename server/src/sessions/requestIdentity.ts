@@ -1,4 +1,4 @@
-import { refuse } from '@bank/domain/changes/refusal';
+import { refuseWithReason } from '@bank/domain/changes/refusal';
 import type { Actor } from '@bank/domain/family/actor';
 import type { User } from '@bank/domain/family/member';
 import type { FastifyRequest } from 'fastify';
@@ -26,13 +26,13 @@ export function getSession(request: FastifyRequest): Session {
 
 export function getMembership(request: FastifyRequest): Membership {
   const { familyId, actor } = getSession(request);
-  if (familyId === null) throw new RefusalError(refuse('FORBIDDEN'));
+  if (familyId === null) throw new RefusalError(refuseWithReason('FORBIDDEN'));
   return { familyId, actor };
 }
 
 /** Throws status 403 for a child's device, which has no user. */
 export function getUser(request: FastifyRequest): User {
   const { user } = getSession(request);
-  if (!user) throw new RefusalError(refuse('FORBIDDEN'));
+  if (!user) throw new RefusalError(refuseWithReason('FORBIDDEN'));
   return user;
 }

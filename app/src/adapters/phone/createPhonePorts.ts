@@ -16,7 +16,7 @@ const foreground: Signal = {
   },
 };
 
-/** A phone runs one instance of the app, so there is nobody to tell. */
+/** A phone runs one instance of the app, so this signal has no subscribers. */
 const storageSignal: StorageSignal = {
   publish: () => undefined,
   subscribe: () => () => undefined,

@@ -2,7 +2,6 @@ import type { Edit } from '@bank/domain/changes/createChange';
 import { childSchema, type Child } from '@bank/domain/family/child';
 import { isChildNameTaken } from '@bank/domain/family/childName';
 import { mdiDeleteOutline } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useBank } from '../../state/bankHooks';
@@ -13,6 +12,7 @@ import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { getSchemaError } from '../../ui/form/validators';
 import { Screen } from '../../ui/Screen';
 import { ChildTheme } from '../../ui/theme/ChildTheme';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 import { ColourPicker } from './ColourPicker';
 
 type ChildFields = Pick<Child, 'name' | 'colour'>;
@@ -26,7 +26,7 @@ interface ChildFormProps {
 }
 
 export function ChildForm({ title, childId, initialFields, createEdit, onDelete }: ChildFormProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const bank = useBank();
   const { submitEdit } = useEdits();
   const [defaultValues] = useState(initialFields);
@@ -36,7 +36,7 @@ export function ChildForm({ title, childId, initialFields, createEdit, onDelete 
     async onSubmit({ value }) {
       const fields = { name: value.name.trim(), colour: value.colour };
       const result = await submitEdit(createEdit(fields, defaultValues));
-      if (result.ok) navigation.goBack();
+      if (result.ok) closeScreen();
       else setErrorMessage(result.message);
     },
   });

@@ -10,7 +10,7 @@ import { ChildForm } from './ChildForm';
 export function EditChildScreen({ navigation, route }: ScreenProps<'EditChild'>) {
   const child = useBank().children.getLive(route.params.childId);
   const { submitEdit } = useEdits();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
   if (child === undefined) {
     return <NotFoundScreen message="This child is no longer in your bank." />;
@@ -18,7 +18,7 @@ export function EditChildScreen({ navigation, route }: ScreenProps<'EditChild'>)
   const { id, name, colour } = child;
 
   async function confirmAndDelete(disableDiscardGuard: () => void) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: `Delete ${name}?`,
       message:
         'This removes both accounts and all their transactions, on every device. It cannot be undone.',

@@ -15,7 +15,7 @@ export function DeviceRow({ device, actorName }: { device: Device; actorName: st
   const { timeZone } = useFamily();
   const today = useToday();
   const { mutateAsync, isPending } = useSignOutDevice();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
 
   function formatTimestamp(timestamp: string) {
@@ -24,7 +24,7 @@ export function DeviceRow({ device, actorName }: { device: Device; actorName: st
   }
 
   async function confirmAndSignOut() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: `Sign ${actorName} out of ${device.name}?`,
       message: 'It loses access at once, and the bank is cleared from it when it is next online.',
       confirmLabel: 'Sign out',

@@ -3,7 +3,6 @@ import { pickChangedFields } from '@bank/domain/changes/createChange';
 import { DEFAULT_GOAL_EMOJI, type Goal, goalSchema } from '@bank/domain/goals/goal';
 import { getAmountMills, getExactScale, toAmount } from '@bank/domain/money/mills';
 import { mdiDeleteOutline } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useBank } from '../../state/bankHooks';
 import { useCreateId } from '../../state/deviceHooks';
@@ -16,14 +15,15 @@ import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useSaveError } from '../../ui/form/useSaveError';
 import { createTextValidator } from '../../ui/form/validators';
 import { Screen } from '../../ui/Screen';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 import { EmojiChoice } from './EmojiChoice';
 
 const validateName = createTextValidator(goalSchema.shape.name);
 
 /** Adds a goal, or edits `goal`. */
 export function GoalForm({ childId, goal }: { childId: string; goal?: Goal }) {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
+  const closeScreen = useCloseScreen();
+  const confirmAction = useConfirm();
   const { submitEdit } = useEdits();
   const [newId] = useState(useCreateId());
   const [original] = useState(goal);
@@ -45,14 +45,14 @@ export function GoalForm({ childId, goal }: { childId: string; goal?: Goal }) {
         ? { id: original.id, ...pickChangedFields(original, fields) }
         : { id: newId, childId, ...fields };
       const result = await submitEdit({ table: 'goals', row });
-      if (result.ok) navigation.goBack();
+      if (result.ok) closeScreen();
       else showSaveError(formApi, result);
     },
   });
   const disableDiscardGuard = useDiscardGuard(form);
 
   async function deleteGoal({ id, name }: Goal) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: `Delete ${name}?`,
       message: 'The money stays in Savings, and counts towards the next goal.',
       confirmLabel: 'Delete',
@@ -65,7 +65,7 @@ export function GoalForm({ childId, goal }: { childId: string; goal?: Goal }) {
       return;
     }
     disableDiscardGuard();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

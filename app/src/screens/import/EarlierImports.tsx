@@ -35,7 +35,7 @@ function getTitle(record: ImportRecord): string {
 export function EarlierImports({ accountId }: { accountId?: string }) {
   const { timeZone } = useFamily();
   const isOnline = useIsOnline();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
   const postCorrection = usePostInterest();
   const records = useBank()
@@ -45,7 +45,7 @@ export function EarlierImports({ accountId }: { accountId?: string }) {
     .reverse();
 
   async function undoImport(record: ImportRecord) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: 'Undo this import?',
       message: `${formatEntryCount(record.rowCount)} will be removed, and any interest calculated since will be worked out again.`,
       confirmLabel: 'Undo import',

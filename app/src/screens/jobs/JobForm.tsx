@@ -3,7 +3,6 @@ import { pickChangedFields } from '@bank/domain/changes/createChange';
 import { type Job, jobSchema } from '@bank/domain/jobs/job';
 import { getAmountMills, getExactScale, toAmount } from '@bank/domain/money/mills';
 import { mdiDeleteOutline } from '@mdi/js';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useBank } from '../../state/bankHooks';
 import { useCreateId } from '../../state/deviceHooks';
@@ -17,6 +16,7 @@ import { useAmountInput } from '../../ui/form/useAmountInput';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { Screen } from '../../ui/Screen';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 import { REPEAT_NAMES } from './repeatNames';
 
 const ANY_CHILD = 'any';
@@ -25,10 +25,10 @@ const REPEAT_OPTIONS = Object.entries(REPEAT_NAMES).map(([value, label]) => ({ v
 
 /** Edits `initialJob`, or adds a job without it. `initialJob` must not change between renders. */
 export function JobForm({ initialJob }: { initialJob?: Job }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const bank = useBank();
   const { submitEdit } = useEdits();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const [newId] = useState(useCreateId());
   const [errorMessage, setErrorMessage] = useState<string>();
   const id = initialJob?.id ?? newId;
@@ -53,13 +53,13 @@ export function JobForm({ initialJob }: { initialJob?: Job }) {
       const changedFields = initialJob ? pickChangedFields(initialJob, fields) : fields;
       const result = await submitEdit({ table: 'jobs', row: { id, ...changedFields } });
       if (!result.ok) return setErrorMessage(result.message);
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
   const disableDiscardGuard = useDiscardGuard(form);
 
   async function confirmAndDelete() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: 'Delete this job?',
       message: 'Money that was already paid for it stays.',
       confirmLabel: 'Delete',
@@ -69,7 +69,7 @@ export function JobForm({ initialJob }: { initialJob?: Job }) {
     const result = await submitEdit({ table: 'jobs', row: { id, deleted: true } });
     if (!result.ok) return setErrorMessage(result.message);
     disableDiscardGuard();
-    navigation.goBack();
+    closeScreen();
   }
 
   const childOptions = [

@@ -5,7 +5,6 @@ import {
 } from '@bank/domain/protocol/invitations';
 import { useState } from 'react';
 import { hasStatus } from '../../api/ApiError';
-import type { ScreenProps } from '../../navigation/ScreenProps';
 import { useSendInvitation } from '../../state/invitationHooks';
 import { useSession } from '../../state/sessionHooks';
 import { useIsOnline } from '../../state/syncHooks';
@@ -15,8 +14,10 @@ import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useSnackbar } from '../../ui/SnackbarProvider';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 
-export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
+export function InviteScreen() {
+  const closeScreen = useCloseScreen();
   const { serverUrl } = useSession();
   const isOnline = useIsOnline();
   const { mutateAsync: sendInvitation } = useSendInvitation();
@@ -28,7 +29,7 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>) {
       try {
         await sendInvitation(value.email);
         showSnackbar({ message: 'Invitation sent' });
-        if (navigation.isFocused()) navigation.goBack();
+        closeScreen();
       } catch (error) {
         const isMailFailure = hasStatus(error, 503);
         setErrorMessage(isMailFailure ? INVITATION_MAIL_FAILED_MESSAGE : (error as Error).message);

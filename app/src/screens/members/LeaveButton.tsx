@@ -14,12 +14,12 @@ export function LeaveButton() {
   const { bankName } = useFamily();
   const { mutate, isPending } = useLeaveFamily();
   const localChangeCount = useLocalChangeCount();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
 
   async function confirmAndLeave() {
     const lossWarning = `You will lose ${formatCount(localChangeCount, 'change')} that only this device has.`;
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: `Leave ${bankName}?`,
       message: localChangeCount === 0 ? LEAVE_MESSAGE : `${LEAVE_MESSAGE} ${lossWarning}`,
       confirmLabel: 'Leave',

@@ -1,13 +1,14 @@
 import { memberSchema } from '@bank/domain/family/member';
 import { useState } from 'react';
-import type { ScreenProps } from '../../navigation/ScreenProps';
 import { useActor, useBank } from '../../state/bankHooks';
 import { useEdits } from '../../state/useEdits';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { Screen } from '../../ui/Screen';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 
-export function MemberNameScreen({ navigation }: ScreenProps<'MemberName'>) {
+export function MemberNameScreen() {
+  const closeScreen = useCloseScreen();
   const { id } = useActor();
   const member = useBank().members.get(id);
   const { submitEdit } = useEdits();
@@ -18,7 +19,7 @@ export function MemberNameScreen({ navigation }: ScreenProps<'MemberName'>) {
     async onSubmit({ value }) {
       const result = await submitEdit({ table: 'members', row: { id, name: value.name.trim() } });
       if (!result.ok) return setErrorMessage(result.message);
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
   useDiscardGuard(form);

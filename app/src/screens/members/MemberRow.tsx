@@ -37,11 +37,11 @@ export function MemberRow({ member }: { member: Member }) {
 
 function RemoveButton({ member }: { member: Member }) {
   const { mutate, isPending } = useRemoveMember();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
 
   async function confirmAndRemove() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: `Remove ${member.name}?`,
       message:
         "They are signed out at once, and the bank is cleared from their devices. Their entries stay. So do any children's devices they connected, which you can sign out in Devices.",

@@ -14,11 +14,11 @@ interface ScheduleStatusCardProps {
 }
 
 export function ScheduleStatusCard({ schedule, onSetPaused, onEnd }: ScheduleStatusCardProps) {
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const { paused } = schedule;
 
   async function confirmEnd() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: 'End pocket money?',
       message: 'There will be no more paydays. What has been paid stays.',
       confirmLabel: 'End pocket money',

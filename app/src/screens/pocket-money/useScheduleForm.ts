@@ -5,7 +5,6 @@ import { getAmountMills, getExactScale, toAmount } from '@bank/domain/money/mill
 import { createPauseEdit } from '@bank/domain/schedules/createPauseEdit';
 import { scheduleSchema, type Schedule } from '@bank/domain/schedules/schedule';
 import { getNewScheduleId } from '@bank/domain/schedules/scheduleRule';
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import type * as z from 'zod';
@@ -15,6 +14,7 @@ import { useAmountInput } from '../../ui/form/useAmountInput';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useSaveError } from '../../ui/form/useSaveError';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 
 const FORM_FIELDS_BY_ROW_FIELD = { amountMinor: 'amount', startDate: 'startDate' };
 
@@ -28,7 +28,7 @@ const termsSchema = scheduleSchema.pick({
 
 /** `original` is the schedule as it was when the form opened, or undefined for a new one. */
 export function useScheduleForm(childId: string, original: Schedule | undefined) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const bank = useBank();
   const today = useToday();
   const { submitEdit, checkEdit } = useEdits();
@@ -70,7 +70,7 @@ export function useScheduleForm(childId: string, original: Schedule | undefined)
 
   function closeForm(): void {
     disableDiscardGuard();
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   async function submitAndClose(edit: Edit): Promise<void> {

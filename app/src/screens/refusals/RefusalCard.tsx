@@ -33,7 +33,7 @@ export function RefusalCard({ refused: { change, refusal } }: { refused: Refused
   const today = useToday();
   const { submitEdit } = useEdits();
   const discardRefusal = useDiscardRefusal();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
   const [isSaving, startSaving] = useTransition();
   const [isChildPickerOpen, setIsChildPickerOpen] = useState(false);
@@ -50,7 +50,7 @@ export function RefusalCard({ refused: { change, refusal } }: { refused: Refused
   }
 
   async function confirmAndDiscard() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: 'Discard this change?',
       message: `${title}\n${details}`,
       confirmLabel: 'Discard',

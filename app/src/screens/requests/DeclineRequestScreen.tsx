@@ -10,12 +10,14 @@ import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { LeafCard } from '../../ui/LeafCard';
 import { NotFoundScreen } from '../../ui/NotFoundScreen';
 import { Screen } from '../../ui/Screen';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 import { RequestSummary } from './RequestSummary';
 
 const JOB_REPLIES = ['Not finished yet', 'Someone else did it'];
 const OTHER_REPLIES = ["Let's talk about it", 'Save a bit more first', 'Ask again next week'];
 
-export function DeclineRequestScreen({ navigation, route }: ScreenProps<'DeclineRequest'>) {
+export function DeclineRequestScreen({ route }: ScreenProps<'DeclineRequest'>) {
+  const closeScreen = useCloseScreen();
   const { requestId } = route.params;
   const bank = useBank();
   const today = useToday();
@@ -26,7 +28,7 @@ export function DeclineRequestScreen({ navigation, route }: ScreenProps<'Decline
     async onSubmit({ value }) {
       const result = await submitEdit(createDeclineEdit(requestId, value.reply.trim(), today));
       if (!result.ok) return setErrorMessage(result.message);
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
   useDiscardGuard(form);

@@ -2,7 +2,6 @@ import { getChildLedger, getFamilyScale } from '@bank/domain/bank/queries';
 import { DEFAULT_GOAL_EMOJI } from '@bank/domain/goals/goal';
 import { getBalanceMills } from '@bank/domain/ledger/account';
 import { type Mills, toAmount } from '@bank/domain/money/mills';
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useBank, useToday } from '../../state/bankHooks';
@@ -15,6 +14,7 @@ import { useFormat } from '../../ui/FormatContext';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useSnackbar } from '../../ui/SnackbarProvider';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 import { EmojiChoice } from '../goals/EmojiChoice';
 import { WithdrawalImpact } from '../goals/WithdrawalImpact';
 import { REQUEST_FORMS, type RequestFormKind } from './requestForms';
@@ -26,7 +26,7 @@ interface RequestFormProps {
 
 export function RequestForm({ childId, kind }: RequestFormProps) {
   const { title, amountLabel, note } = REQUEST_FORMS[kind];
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const scale = getFamilyScale(useBank());
   const amountInput = useAmountInput(scale);
   const { submitEdit } = useEdits();
@@ -42,7 +42,7 @@ export function RequestForm({ childId, kind }: RequestFormProps) {
       const result = await submitEdit({ table: 'requests', row });
       if (!result.ok) return setErrorMessage(result.message);
       showSnackbar({ message: 'Asked! Now wait for a grown-up to answer.' });
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   });
   const mills = useStore(form.store, (state) => amountInput.parse(state.values.amount));

@@ -10,13 +10,13 @@ export function SignOutRow() {
   const { email } = useSession();
   const { signOut } = useSessionActions();
   const localChangeCount = useLocalChangeCount();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
 
   async function confirmAndSignOut() {
     const canSignOut =
       localChangeCount === 0 ||
-      (await confirm({
+      (await confirmAction({
         title: `Sign out and lose ${formatCount(localChangeCount, 'change')}?`,
         message:
           'Changes that have not reached your bank exist only on this device, and signing out removes them.',

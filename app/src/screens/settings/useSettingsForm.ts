@@ -1,6 +1,5 @@
 import { pickChangedFields } from '@bank/domain/changes/createChange';
 import { formatMoney } from '@bank/domain/money/formatMoney';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFamily } from '../../state/bankHooks';
 import { useEdits } from '../../state/useEdits';
@@ -9,23 +8,24 @@ import { useAppForm } from '../../ui/form/useAppForm';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { useFormat } from '../../ui/FormatContext';
 import { useSnackbar } from '../../ui/SnackbarProvider';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 import { formatFamilyFields, parseFamilyFields } from './familyFormValues';
 
 const EXAMPLE_MILLS = 20_000;
 
 export function useSettingsForm() {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const family = useFamily();
   const format = useFormat();
   const { submitEdit } = useEdits();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function confirmCurrency(currency: string) {
     const before = format.formatMoney(EXAMPLE_MILLS);
     const after = formatMoney(EXAMPLE_MILLS, { currency, locale: format.locale });
-    return confirm({
+    return confirmAction({
       title: `Change the currency to ${currency}?`,
       message: `Amounts are not converted. Only the symbol and format change, so ${before} becomes ${after}.`,
       confirmLabel: 'Change currency',
@@ -57,7 +57,7 @@ export function useSettingsForm() {
         }
         showSnackbar({ message: 'Settings saved' });
       }
-      navigation.goBack();
+      closeScreen();
     },
   });
   useDiscardGuard(form);

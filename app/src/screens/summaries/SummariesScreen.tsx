@@ -37,7 +37,7 @@ function SummariesView({ child, ledger }: ChildAccount) {
   const { formatMoney, formatMonth } = useFormat();
   const { submitEdit } = useEdits();
   const recalculation = usePostInterest();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const showSnackbar = useSnackbar();
   const [errorMessage, setErrorMessage] = useState<string>();
   const summaries = useMemo(
@@ -47,7 +47,7 @@ function SummariesView({ child, ledger }: ChildAccount) {
 
   async function reopenMonth(run: InterestRun) {
     const paidAmount = formatMoney(getRunTotalMills(run));
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmAction({
       title: `Reopen ${formatMonth(run.month)}?`,
       message: `Its ${paidAmount} of interest and bonus is taken back, and its entries can be changed again. Run monthly interest to close it afterwards.`,
       confirmLabel: 'Reopen',

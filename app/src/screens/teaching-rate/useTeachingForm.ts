@@ -3,7 +3,6 @@ import { getMonth } from '@bank/domain/calendar/month';
 import type { Child, Teaching } from '@bank/domain/family/child';
 import { parseRate, teachingRateSchema } from '@bank/domain/interest/rate';
 import { getExactScale, toMills, toMinor } from '@bank/domain/money/mills';
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useBank, useToday } from '../../state/bankHooks';
@@ -12,11 +11,12 @@ import { useAmountInput } from '../../ui/form/useAmountInput';
 import { useAppForm } from '../../ui/form/useAppForm';
 import { useDiscardGuard } from '../../ui/form/useDiscardGuard';
 import { createPercentValidator } from '../../ui/form/validators';
+import { useCloseScreen } from '../../ui/useCloseScreen';
 
 const validateRate = createPercentValidator(teachingRateSchema);
 
 export function useTeachingForm(child: Child) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const today = useToday();
   const { submitEdit } = useEdits();
   const storedCapMills = toMills(child.teachingCapMinor ?? 0, child.scale);
@@ -46,7 +46,7 @@ export function useTeachingForm(child: Child) {
       return;
     }
     disableDiscardGuard();
-    navigation.goBack();
+    closeScreen();
   }
 
   const form = useAppForm({

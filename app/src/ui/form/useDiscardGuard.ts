@@ -12,7 +12,7 @@ import { useUnloadGuard } from './useUnloadGuard';
  */
 export function useDiscardGuard(form: AnyFormApi): () => void {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const isDisabledRef = useRef(false);
   const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
 
@@ -27,7 +27,7 @@ export function useDiscardGuard(form: AnyFormApi): () => void {
     const canLeave =
       isDisabledRef.current ||
       form.store.state.isSubmitting ||
-      (await confirm({
+      (await confirmAction({
         title: 'Discard your changes?',
         message: 'What you typed has not been saved.',
         confirmLabel: 'Discard',

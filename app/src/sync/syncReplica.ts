@@ -91,10 +91,10 @@ async function pushEntries(
 }
 
 /** Sends the outbox in order, then pulls. It may be interrupted anywhere and run again. */
-export async function synchronize(api: ApiClient, replica: Replica): Promise<void> {
+export async function syncReplica(api: ApiClient, replica: Replica): Promise<void> {
   const accepted = await pushEntries(api, replica, replica.listQueued(), LIMITS.changesPerBatch);
   const pull = await pullDelta(api, replica.clock, replica.getCursor());
   // The restore may have undone what was just accepted, so those changes are sent again.
   await replica.applyPull(pull, pull.wasReset ? [] : accepted);
-  if (pull.wasReset && accepted.length > 0) await synchronize(api, replica);
+  if (pull.wasReset && accepted.length > 0) await syncReplica(api, replica);
 }
