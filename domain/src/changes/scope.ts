@@ -53,12 +53,27 @@ function listLiveTables({ table, row }: Change): TableName[] {
   return LIVE_TABLES[table] ?? [];
 }
 
+/** The usual batch is one entry that names all it needs: its account, and its date. */
+function findSingleEntryScope([change, ...others]: readonly Change[]): LedgerScope | undefined {
+  if (change?.table !== 'transactions' || change.row.counterpartId || others.length > 0)
+    return undefined;
+  const accountId = idSchema.safeParse(change.row.accountId).data;
+  const afterDay = daySchema.safeParse(change.row.date).data;
+  return accountId && afterDay ? { accountIds: [accountId], afterDay } : undefined;
+}
+
 /** The first of two loads for a batch of changes: what the changes name directly. */
 export function getDirectScope(changes: readonly Change[]): BankScope {
   const ids: BankScope['ids'] = {};
   for (const { table, row } of changes) (ids[table] ??= []).push(row.id);
   const liveTables = [...new Set(changes.flatMap(listLiveTables))];
-  return { ids, liveTables, waitingRequests: 'requests' in ids, ledgers: [] };
+  const entryScope = findSingleEntryScope(changes);
+  return {
+    ids,
+    liveTables,
+    waitingRequests: 'requests' in ids,
+    ledgers: entryScope ? [entryScope] : [],
+  };
 }
 
 /** Lists the values of `field` in a change and in the stored row that it addresses. */
@@ -133,18 +148,24 @@ function listLedgerScopes(bank: Bank, changes: readonly Change[], today: Day): L
   });
 }
 
-/** The second load: what depends on the stored rows in `bank`, which holds the direct scope. */
-export function getDependentScope(
-  bank: Bank,
-  changes: readonly Change[],
-  nowMs: number,
-): BankScope {
+function getAffectedScope(bank: Bank, changes: readonly Change[], nowMs: number): BankScope {
   if (!findFamily(bank)) return EMPTY_SCOPE;
   // A change of time zone in the same batch can move "today" back by up to two days.
   const movesZone = changes.some(({ row }) => 'timeZone' in row);
   const today = addDays(getFamilyToday(bank, nowMs), movesZone ? -2 : 0);
   const ledgers = listLedgerScopes(bank, changes, today);
   return { ...EMPTY_SCOPE, ids: listDependentIds(bank, changes), ledgers };
+}
+
+/** The second load: what depends on the stored rows in `bank`, which holds the direct scope. */
+export function getDependentScope(
+  bank: Bank,
+  changes: readonly Change[],
+  nowMs: number,
+): BankScope {
+  const isSingleNewEntry =
+    findSingleEntryScope(changes) && changes.every(({ row }) => !bank.transactions.get(row.id));
+  return isSingleNewEntry ? EMPTY_SCOPE : getAffectedScope(bank, changes, nowMs);
 }
 
 function getDayBeforeMonth(month: Month): Day {
@@ -163,7 +184,7 @@ export function getInterestScope({ type, accountIds, month }: AccountsCommand): 
 
 /** The second load of a correction: like `getDependentScope`, widened to whole months. */
 export function getCorrectionScope(bank: Bank, change: Change, nowMs: number): BankScope {
-  const scope = getDependentScope(bank, [change], nowMs);
+  const scope = getAffectedScope(bank, [change], nowMs);
   const ledgers = scope.ledgers.map(({ accountIds, afterDay }) => ({
     accountIds,
     afterDay: getDayBeforeMonth(getMonth(afterDay)),
