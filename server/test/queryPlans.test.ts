@@ -55,3 +55,19 @@ test("an old date in a batch loads only that child's history", async () => {
 
   expect(transactions.listAll()).toMatchObject([{ accountId: avaAccountId }]);
 });
+
+test('no statement uses parallel workers, however cheap the planner thinks them', async () => {
+  const plan = await server.context.db.transaction().execute(async (db) => {
+    for (const setting of [
+      'parallel_setup_cost',
+      'parallel_tuple_cost',
+      'min_parallel_table_scan_size',
+    ]) {
+      await executeSql(db, `set local ${setting} = 0`, []);
+    }
+    await executeSql(db, 'set local enable_seqscan = on', []);
+    return executeSql(db, 'explain select sum(amount_minor) from transactions', []);
+  });
+
+  expect(JSON.stringify(plan)).not.toContain('Gather');
+});
