@@ -53,10 +53,10 @@ function listLiveTables({ table, row }: Change): TableName[] {
   return LIVE_TABLES[table] ?? [];
 }
 
-/** The usual batch is one entry that names all it needs: its account, and its date. */
+/** The usual batch is one entry. Unless it is a transfer, it names the only ledger that it reads. */
 function findSingleEntryScope([change, ...others]: readonly Change[]): LedgerScope | undefined {
-  if (change?.table !== 'transactions' || change.row.counterpartId || others.length > 0)
-    return undefined;
+  const isSingleTransaction = change?.table === 'transactions' && others.length === 0;
+  if (!isSingleTransaction || change.row.counterpartId) return undefined;
   const accountId = idSchema.safeParse(change.row.accountId).data;
   const afterDay = daySchema.safeParse(change.row.date).data;
   return accountId && afterDay ? { accountIds: [accountId], afterDay } : undefined;
@@ -165,7 +165,8 @@ export function getDependentScope(
 ): BankScope {
   const isSingleNewEntry =
     findSingleEntryScope(changes) && changes.every(({ row }) => !bank.transactions.get(row.id));
-  return isSingleNewEntry ? EMPTY_SCOPE : getAffectedScope(bank, changes, nowMs);
+  if (isSingleNewEntry) return { ...EMPTY_SCOPE, ids: listDependentIds(bank, changes) };
+  return getAffectedScope(bank, changes, nowMs);
 }
 
 function getDayBeforeMonth(month: Month): Day {
