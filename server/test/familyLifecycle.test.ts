@@ -61,16 +61,16 @@ describe('Setup', () => {
 
   test("a Setup with another family's id is refused, and gives no access to it", async () => {
     const family = await server.createFamily();
-    const stranger = await server.signIn();
+    const otherUser = await server.signIn();
 
     const { rejected } = await pushChanges(
-      stranger,
+      otherUser,
       buildSetup({ id: family.id }),
       buildChild('Eve'),
     );
 
     expect(rejected).toMatchObject([{ reason: 'INVALID', field: 'id' }, { reason: 'NOT_FOUND' }]);
-    expect((await pullPage(stranger)).families).toEqual([]);
+    expect((await pullPage(otherUser)).families).toEqual([]);
     expect(await pullPage(family)).toMatchObject({
       families: [{ bankName: 'Maple Bank' }],
       children: [],
@@ -100,8 +100,8 @@ describe('DELETE /family', () => {
 
   test('leaves no row in any table that names the family, its users or their addresses', async () => {
     const family = await server.createFamily();
-    const partner = await server.signIn();
-    await joinFamily(family, partner);
+    const secondParent = await server.signIn();
+    await joinFamily(family, secondParent);
     const ava = await family.addChild('Ava');
     await pushChanges(family, buildLodgement(ava.savingsAccountId, 10_000));
     await family.runInterest([ava.savingsAccountId], '2024-05');
@@ -117,7 +117,7 @@ describe('DELETE /family', () => {
     const identifiers = [
       family.id,
       family.email,
-      partner.email,
+      secondParent.email,
       ava.id,
       ava.savingsAccountId,
       ...userIds,

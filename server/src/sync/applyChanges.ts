@@ -34,7 +34,7 @@ async function applyToFamily(
   return { ...decision, verdicts: new Map([...receipts, ...decision.verdicts]) };
 }
 
-/** Creates the family of the first valid Setup whose id is unused. Without one, refuses everything. */
+/** Creates the family of the first valid Setup with an unused id, or else refuses everything. */
 async function applyBeforeSetup(
   context: ServerContext,
   session: Session,

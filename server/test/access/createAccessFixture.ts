@@ -72,7 +72,7 @@ export type AccessFixture = Awaited<ReturnType<typeof createAccessFixture>>;
 
 /** Creates a family with the children Ava and Ben, and a client for each role. */
 export async function createAccessFixture(server: TestServer) {
-  const [owner, stranger, secondParent, removedParent, invitee] = await Promise.all([
+  const [owner, otherOwner, secondParent, removedParent, invitee] = await Promise.all([
     server.createFamily(),
     server.createFamily({ bankName: 'Other Bank' }),
     server.signIn(),
@@ -89,8 +89,8 @@ export async function createAccessFixture(server: TestServer) {
   const { devices } = await owner.requestJson('GET', '/devices');
 
   return {
-    /** `stranger` owns another family. `invitee` has no family, and has not answered yet. */
-    clients: { owner, secondParent, childDevice, removedParent, stranger, invitee },
+    /** `otherOwner` owns another family. `invitee` has no family, and has not answered yet. */
+    clients: { owner, secondParent, childDevice, removedParent, otherOwner, invitee },
     familyId: owner.id,
     secondParentId: await getActorId(secondParent),
     invitationId: invitation.id,

@@ -74,7 +74,7 @@ const ROLE_CASES = ROUTE_CASES.flatMap(({ statuses, variant = '', ...routeCase }
   })),
 );
 
-const isGranted = ({ role, status }) => status < 300 && role !== 'stranger';
+const isGranted = ({ role, status }) => status < 300 && role !== 'otherOwner';
 const isParent = ({ role }) => role === 'owner' || role === 'secondParent';
 
 function getFixture({ status, isDestructive }) {
@@ -155,13 +155,16 @@ describe('the socket', () => {
     },
   );
 
-  test.each(['stranger', 'invitee'])("of %s gets nothing for the family's change", async (role) => {
-    const outsider = await openLiveSocket(sharedFixture.clients[role]);
-    const owner = await openLiveSocket(sharedFixture.clients.owner);
-    await Promise.all([outsider.readMessage(), owner.readMessage()]);
-    await renameBank();
-    await owner.readMessage();
-    outsider.socket.close();
-    expect(await outsider.readMessage()).toBeNull();
-  });
+  test.each(['otherOwner', 'invitee'])(
+    "of %s gets nothing for the family's change",
+    async (role) => {
+      const outsider = await openLiveSocket(sharedFixture.clients[role]);
+      const owner = await openLiveSocket(sharedFixture.clients.owner);
+      await Promise.all([outsider.readMessage(), owner.readMessage()]);
+      await renameBank();
+      await owner.readMessage();
+      outsider.socket.close();
+      expect(await outsider.readMessage()).toBeNull();
+    },
+  );
 });

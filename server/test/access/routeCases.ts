@@ -12,7 +12,7 @@ export const ROLES = [
   'secondParent',
   'childDevice',
   'removedParent',
-  'stranger',
+  'otherOwner',
   'invitee',
 ] as const;
 
@@ -45,7 +45,7 @@ function createInterestRequest(month: string) {
   return ({ ava }: AccessFixture) => ({ body: { accountIds: [ava.savingsAccountId], month } });
 }
 
-/** A 2xx status for the stranger means that the call applies to the stranger's own family. */
+/** A 2xx status for `otherOwner` means that the call applies to that user's own family. */
 export const ROUTE_CASES: RouteCase[] = [
   { route: 'DELETE /auth/session', statuses: [204, 204, 204, 401, 204, 204], isDestructive: true },
   { route: 'DELETE /family', statuses: [204, 403, 403, 401, 204, 204], isDestructive: true },

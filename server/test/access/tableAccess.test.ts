@@ -39,7 +39,7 @@ describe('reading', () => {
       ['owner', rowCounts.parent],
       ['secondParent', rowCounts.parent],
       ['childDevice', rowCounts.child],
-      ['stranger', 0],
+      ['otherOwner', 0],
       ['invitee', 0],
     ])("gives %s %d of the family's rows", async (role, expectedCount) => {
       const ownerPull = await pullPage(fixture.clients.owner);
@@ -113,7 +113,7 @@ describe('childDevice', () => {
 
 describe.each([
   ['removedParent', 401],
-  ['stranger', 200],
+  ['otherOwner', 200],
   ['invitee', 200],
 ])('%s', (role, expectedStatus) => {
   beforeAll(resetFixture);
