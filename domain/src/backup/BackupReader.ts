@@ -4,6 +4,7 @@ import { findFamily, getFamilyToday } from '../bank/queries';
 import { ROW_SCHEMAS } from '../bank/rowSchemas';
 import { type RowOf, type Rows, TABLE_NAMES, type TableName } from '../bank/tables';
 import { addDays, getUtcDay } from '../calendar/day';
+import { TIME_ZONE_MARGIN_DAYS } from '../calendar/timeZone';
 import { type Refusal, refuseAtLimit, refuseInvalid } from '../changes/refusal';
 import { LIMITS } from '../limits';
 import { settleSchedules } from '../schedules/settleSchedules';
@@ -20,9 +21,6 @@ import { LedgerAudit } from './LedgerAudit';
 import { type RestoreTarget, retargetRows } from './retargetRows';
 
 const NOT_A_BACKUP = refuseInvalid('file', 'This file is not a backup made by this app');
-
-/** A change of time zone can move "today" back by up to two days. */
-const TIME_ZONE_MARGIN_DAYS = 2;
 
 /** A full bank's pages, and a last, shorter one for each table. */
 const MAX_PAGE_COUNT = LIMITS.familyRowCount / BACKUP_LIMITS.pageRowCount + TABLE_NAMES.length;

@@ -1,6 +1,9 @@
 import type { Day } from './day';
 import { listZoneNames } from './timeZoneAliases';
 
+/** A change of time zone can move "today" back by up to two days. */
+export const TIME_ZONE_MARGIN_DAYS = 2;
+
 const DAY_FIELDS = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
 
 // Constructing an Intl formatter is far slower than calling one. Zone names are case-insensitive,

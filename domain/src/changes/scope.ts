@@ -4,6 +4,7 @@ import { findFamily, getFamilyToday } from '../bank/queries';
 import type { TableName } from '../bank/tables';
 import { addDays, type Day } from '../calendar/day';
 import { getFirstDay, getMonth, type Month } from '../calendar/month';
+import { TIME_ZONE_MARGIN_DAYS } from '../calendar/timeZone';
 import type { AccountsCommand } from '../interest/interestCommand';
 import { getJobPaymentId } from '../jobs/job';
 import { LIMITS } from '../limits';
@@ -150,9 +151,8 @@ function listLedgerScopes(bank: Bank, changes: readonly Change[], today: Day): L
 
 function getAffectedScope(bank: Bank, changes: readonly Change[], nowMs: number): BankScope {
   if (!findFamily(bank)) return EMPTY_SCOPE;
-  // A change of time zone in the same batch can move "today" back by up to two days.
   const movesZone = changes.some(({ row }) => 'timeZone' in row);
-  const today = addDays(getFamilyToday(bank, nowMs), movesZone ? -2 : 0);
+  const today = addDays(getFamilyToday(bank, nowMs), movesZone ? -TIME_ZONE_MARGIN_DAYS : 0);
   const ledgers = listLedgerScopes(bank, changes, today);
   return { ...EMPTY_SCOPE, ids: listDependentIds(bank, changes), ledgers };
 }
