@@ -1,9 +1,10 @@
 import { mdiMinus, mdiPlus, mdiSwapHorizontal } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 
-export function AccountActions({ accountId }: { accountId: string }) {
+export const AccountActions = memo(function AccountActions({ accountId }: { accountId: string }) {
   const navigation = useNavigation();
   return (
     <ButtonRow>
@@ -28,4 +29,4 @@ export function AccountActions({ accountId }: { accountId: string }) {
       />
     </ButtonRow>
   );
-}
+});

@@ -1,11 +1,12 @@
 import { mdiTrayArrowDown, mdiTrayArrowUp } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { spacing } from '../../ui/theme/tokens';
 
-export function FileLinks({ accountId }: { accountId: string }) {
+export const FileLinks = memo(function FileLinks({ accountId }: { accountId: string }) {
   const navigation = useNavigation();
   return (
     <View style={styles.links}>
@@ -25,7 +26,7 @@ export function FileLinks({ accountId }: { accountId: string }) {
       </ButtonRow>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   links: { paddingTop: spacing.lg },

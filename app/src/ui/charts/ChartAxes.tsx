@@ -1,4 +1,5 @@
 import type { ChartLayout } from '@bank/domain/simulator/chartLayout';
+import { Fragment, memo } from 'react';
 import { Platform } from 'react-native';
 import { G, Line, Text } from 'react-native-svg';
 import { useAppTheme } from '../theme/theme';
@@ -10,6 +11,10 @@ const TICK_LENGTH = 4;
 const FONT_FAMILY = Platform.select({
   web: '-apple-system, "Segoe UI", Roboto, Arial, sans-serif',
 });
+
+// Most redraws, as when a slider moves, leave the axes as they are.
+const AxisLine = memo(Line);
+const AxisLabel = memo(Text);
 
 interface ChartAxesProps {
   layout: ChartLayout;
@@ -24,25 +29,25 @@ export function ChartAxes({ layout, fontSize, formatMoneyLabel }: ChartAxesProps
   return (
     <G>
       {layout.moneyTicks.map(({ mills, y }) => (
-        <G key={mills}>
-          <Line x1={left} x2={right} y1={y} y2={y} stroke={colors.outlineVariant} />
-          <Text {...textProps} x={left - AXIS_LABEL_GAP} y={y + fontSize / 3} textAnchor="end">
+        <Fragment key={mills}>
+          <AxisLine x1={left} x2={right} y1={y} y2={y} stroke={colors.outlineVariant} />
+          <AxisLabel {...textProps} x={left - AXIS_LABEL_GAP} y={y + fontSize / 3} textAnchor="end">
             {formatMoneyLabel(mills)}
-          </Text>
-        </G>
+          </AxisLabel>
+        </Fragment>
       ))}
       {layout.dateTicks.map(({ label, x }) => (
-        <G key={x}>
-          <Line x1={x} x2={x} y1={bottom} y2={bottom + TICK_LENGTH} stroke={colors.outline} />
-          <Text
+        <Fragment key={x}>
+          <AxisLine x1={x} x2={x} y1={bottom} y2={bottom + TICK_LENGTH} stroke={colors.outline} />
+          <AxisLabel
             {...textProps}
             x={x}
             y={bottom + AXIS_LABEL_GAP + fontSize}
             textAnchor={right - x < fontSize ? 'end' : 'middle'}
           >
             {label}
-          </Text>
-        </G>
+          </AxisLabel>
+        </Fragment>
       ))}
     </G>
   );
