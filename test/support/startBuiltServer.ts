@@ -22,19 +22,25 @@ export interface BuiltServer {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Returns the flags that `npm start` passes to Node. */
-function readNodeFlags(): string[] {
+/** Returns the flags and the environment variables that `npm start` passes to Node. */
+function readStartOptions() {
   const { scripts } = JSON.parse(readFileSync('package.json', 'utf8'));
-  return scripts.start.match(/--\S+/g) ?? [];
+  const assignments: string[] = scripts.start.match(/\b[A-Z_]+=\S+/g) ?? [];
+  return {
+    flags: scripts.start.match(/--\S+/g) ?? [],
+    variables: Object.fromEntries(assignments.map((assignment) => assignment.split('='))),
+  };
 }
 
 /** Starts the production build as a child process on a free loopback port. */
 export async function startBuiltServer(options: BuiltServerOptions): Promise<BuiltServer> {
   const entryPath = `${options.buildDirectory ?? BUILD_DIRECTORY}/main.js`;
-  const child = spawn(process.execPath, [...readNodeFlags(), entryPath], {
+  const { flags, variables } = readStartOptions();
+  const child = spawn(process.execPath, [...flags, entryPath], {
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...process.env,
+      ...variables,
       DATABASE_URL: options.databaseUrl,
       DATABASE_POOL_SIZE: '4',
       SMTP_URL: options.smtpUrl,
