@@ -47,6 +47,8 @@ export function createBrowserStorage(databaseName: string): KeyValueStorage {
     async setMany(entries) {
       const { store, done } = await startTransaction('readwrite');
       const writes = Object.entries(entries).map(([key, value]) => store.put(value, key));
+      // An automatic commit would start only after the main thread has handled the results.
+      store.transaction.commit();
       await Promise.all([...writes, done]);
     },
 
