@@ -1,4 +1,5 @@
-const MAX_RECENT_ROWS = 256;
+/** Holds the rows of a correction that redoes 20 years of interest. */
+const MAX_RECENT_ROWS = 1024;
 
 /**
  * An immutable map of rows by id. A write copies only the small `recent` map, which is merged into
