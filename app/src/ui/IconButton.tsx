@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon } from './Icon';
@@ -12,7 +13,12 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, disabled = false }: IconButtonProps) {
+export const IconButton = memo(function IconButton({
+  icon,
+  label,
+  onPress,
+  disabled = false,
+}: IconButtonProps) {
   const { colors } = useAppTheme();
   return (
     <TouchableRipple
@@ -26,7 +32,7 @@ export function IconButton({ icon, label, onPress, disabled = false }: IconButto
       <Icon path={icon} color={disabled ? colors.outlineVariant : colors.onSurface} />
     </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { AppText } from './AppText';
@@ -13,7 +14,13 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
-export function SwitchRow({ label, description, value, onChange, disabled }: SwitchRowProps) {
+export const SwitchRow = memo(function SwitchRow({
+  label,
+  description,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps) {
   const { colors } = useAppTheme();
   const trackColours = {
     false: colors.outline,
@@ -43,7 +50,7 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Swi
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },

@@ -12,12 +12,18 @@ export interface MonthInterest {
   bonusMills: Mills;
 }
 
+/** For non-negative operands. Only a tie calls `halfEven`, which allocates closures on each call. */
+function divideHalfEven(dividend: bigint, divisor: bigint): bigint {
+  const isTie = 2n * (dividend % divisor) === divisor;
+  return isTie ? halfEven(dividend, divisor, calculator) : (dividend + divisor / 2n) / divisor;
+}
+
 /** balance × rate ÷ 100 ÷ 12, rounded half to even at `scale`. */
 function applyAnnualRate(balanceMills: Mills, annualPercent: number, scale: Scale): Mills {
   if (balanceMills <= 0) return 0;
   const dividend = BigInt(balanceMills) * BigInt(toBasisPoints(annualPercent));
   const divisor = BigInt(BASIS_POINTS_PER_UNIT * MONTHS_PER_YEAR * toMills(1, scale));
-  return toMills(Number(halfEven(dividend, divisor, calculator)), scale);
+  return toMills(Number(divideHalfEven(dividend, divisor)), scale);
 }
 
 /** The interest rule. Interest stops where it would take the balance past LIMITS.balanceMills. */

@@ -12,12 +12,13 @@ const ABBREVIATIONS = [
 export function createAxisMoneyFormatter({ currency, locale }: MoneyFormat) {
   const digits = { minimumFractionDigits: 0, maximumFractionDigits: 1 };
   const formatter = new Intl.NumberFormat(locale, { style: 'currency', currency, ...digits });
+  const numberFormatter = new Intl.NumberFormat(locale, digits);
   return (mills: Mills): string => {
     const units = mills / 1000;
     const abbreviation = ABBREVIATIONS.find(({ minimum }) => units >= minimum);
     if (!abbreviation) return formatter.format(units);
     const { divisor, suffix } = abbreviation;
-    const number = new Intl.NumberFormat(locale, digits).format(units / divisor);
+    const number = numberFormatter.format(units / divisor);
     return formatter.format(units / divisor).replace(number, number + suffix);
   };
 }

@@ -18,11 +18,13 @@ interface Plot {
 }
 
 interface ChartOptions {
-  /** Ascending, with at least one element. A series has at most one value for each day. */
+  /** Ascending, with at least one element. A series has one value for each day. */
   days: readonly Day[];
   maxMills: Mills;
   plot: Plot;
   dateLabelWidth?: number;
+  /** For smooth series: paths skip days at even intervals to stay within this count. */
+  maxSegmentCount?: number;
 }
 
 export interface ChartLayout {
@@ -49,6 +51,13 @@ export function listMoneyTicks(maxMills: Mills): Mills[] {
   return createMoneyScale(maxMills).ticks(MONEY_TICK_COUNT);
 }
 
+/** Lists evenly spaced indexes from zero, and `lastIndex` itself. */
+function listPathIndexes(lastIndex: number, maxSegmentCount = Infinity): number[] {
+  const step = Math.max(1, Math.ceil(lastIndex / maxSegmentCount));
+  const length = Math.ceil(lastIndex / step);
+  return [...Array.from({ length }, (_, index) => index * step), lastIndex];
+}
+
 /** The geometry of a chart of money over time, for the app's charts and for statements. */
 export function createChartLayout(options: ChartOptions): ChartLayout {
   const { days, maxMills, plot, dateLabelWidth = DEFAULT_DATE_LABEL_WIDTH } = options;
@@ -60,6 +69,7 @@ export function createChartLayout(options: ChartOptions): ChartLayout {
   const getX = (day: Day) => dayScale(countDaysBetween(firstDay, day));
   const getY = createMoneyScale(maxMills).range([plot.bottom, plot.top]);
   const xPositions = days.map(getX);
+  const pathIndexes = listPathIndexes(days.length - 1, options.maxSegmentCount);
   const maxDateTickCount = Math.max(2, Math.floor((plot.right - plot.left) / dateLabelWidth));
 
   return {
@@ -73,19 +83,19 @@ export function createChartLayout(options: ChartOptions): ChartLayout {
     getY,
     getMills: (y) => getY.copy().clamp(true).invert(y),
     getLinePath(values) {
-      const generatePath = line<Mills>()
-        .x((_, index) => xPositions[index] ?? 0)
-        .y(getY)
+      const generatePath = line<number>()
+        .x((index) => xPositions[index] ?? 0)
+        .y((index) => getY(values[index] ?? 0))
         .digits(PATH_DECIMAL_COUNT);
-      return generatePath(values) ?? '';
+      return generatePath(pathIndexes) ?? '';
     },
     getAreaPath(upper, lower = []) {
-      const generatePath = area<Mills>()
-        .x((_, index) => xPositions[index] ?? 0)
-        .y0((_, index) => getY(lower[index] ?? 0))
-        .y1(getY)
+      const generatePath = area<number>()
+        .x((index) => xPositions[index] ?? 0)
+        .y0((index) => getY(lower[index] ?? 0))
+        .y1((index) => getY(upper[index] ?? 0))
         .digits(PATH_DECIMAL_COUNT);
-      return generatePath(upper) ?? '';
+      return generatePath(pathIndexes) ?? '';
     },
   };
 }

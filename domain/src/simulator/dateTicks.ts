@@ -1,10 +1,10 @@
 import { addDays, countDaysBetween, type Day } from '../calendar/day';
 import { formatMonthName } from '../calendar/formatDate';
 import {
+  addMonths,
   countMonthsBetween,
   getFirstDay,
   getMonth,
-  listMonths,
   type Month,
 } from '../calendar/month';
 
@@ -31,16 +31,18 @@ function listDayTicks(from: Day, spanDays: number, maxCount: number): DateTick[]
 }
 
 function listMonthTicks(from: Day, through: Day, maxCount: number): DateTick[] {
-  const months = listMonths(getMonth(from), getMonth(through)).filter(
-    (month) => getFirstDay(month) >= from,
-  );
-  const step = MONTH_STEPS.find((size) => months.length <= size * maxCount) ?? LARGEST_MONTH_STEP;
-  return months
-    .filter((month) => countMonthsBetween(STEP_ORIGIN_MONTH, month) % step === 0)
-    .map((month) => ({
-      day: getFirstDay(month),
-      label: month.endsWith('-01') ? month.slice(0, 4) : abbreviateMonth(month),
-    }));
+  // The indexes count from STEP_ORIGIN_MONTH, and bound the months whose first day is in range.
+  const firstIndex = countMonthsBetween(STEP_ORIGIN_MONTH, getMonth(addDays(from, -1))) + 1;
+  const lastIndex = countMonthsBetween(STEP_ORIGIN_MONTH, getMonth(through));
+  const monthCount = lastIndex - firstIndex + 1;
+  const step = MONTH_STEPS.find((size) => monthCount <= size * maxCount) ?? LARGEST_MONTH_STEP;
+  const ticks = [];
+  for (let index = Math.ceil(firstIndex / step) * step; index <= lastIndex; index += step) {
+    const month = addMonths(STEP_ORIGIN_MONTH, index);
+    const label = month.endsWith('-01') ? month.slice(0, 4) : abbreviateMonth(month);
+    ticks.push({ day: getFirstDay(month), label });
+  }
+  return ticks;
 }
 
 /** Lists at most `maxCount` evenly spaced ticks. January is labelled with its year. */

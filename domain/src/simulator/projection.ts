@@ -2,13 +2,13 @@ import type { Day } from '../calendar/day';
 import { getLastDay } from '../calendar/month';
 import { getBonusStatus } from '../interest/bonus';
 import { type MonthActivity, type ReplayedMonth, replayMonths } from '../interest/replayMonths';
-import { type Mills, sumMills } from '../money/mills';
+import type { Mills } from '../money/mills';
 import type { Plan, PlannedMonth } from './baseline';
 
 function toActivity({ month, payments, hasLodgement, hasForfeit, terms }: PlannedMonth) {
   return {
     month,
-    netMills: sumMills(payments.map(({ mills }) => mills)),
+    netMills: payments.reduce((sum, { mills }) => sum + mills, 0),
     bonusStatus: getBonusStatus({ hasLodgement: hasLodgement || payments.length > 0, hasForfeit }),
     terms,
   } satisfies MonthActivity;

@@ -30,6 +30,8 @@ export interface Scenario {
   monthCount: number;
 }
 
+type ScenarioChanges = Omit<Scenario, 'monthCount'>;
+
 export const DEFAULT_SCENARIO: Scenario = {
   weeklyMills: null,
   purchaseMills: 0,
@@ -88,7 +90,10 @@ export function getInitialScenario(baseline: ScenarioBaseline): Scenario {
   return { ...DEFAULT_SCENARIO, weeklyMills };
 }
 
-function getScenarioTerms({ terms }: PlannedMonth, scenario: Scenario): InterestTerms | null {
+function getScenarioTerms(
+  { terms }: PlannedMonth,
+  scenario: ScenarioChanges,
+): InterestTerms | null {
   if (terms === null) return null;
   return {
     ...terms,
@@ -100,7 +105,7 @@ function getScenarioTerms({ terms }: PlannedMonth, scenario: Scenario): Interest
 function listScenarioPayments(
   baseline: ScenarioBaseline,
   { month, payments }: PlannedMonth,
-  { weeklyMills }: Scenario,
+  { weeklyMills }: ScenarioChanges,
 ): Payment[] {
   if (weeklyMills === null) return payments;
   if (weeklyMills === 0) return [];
@@ -108,13 +113,16 @@ function listScenarioPayments(
   return paydays.map(({ date }) => ({ date, mills: weeklyMills }));
 }
 
-/** The purchase is a withdrawal dated today, so it forfeits the current month's bonus. */
-export function planScenario(baseline: ScenarioBaseline, scenario: Scenario): Plan {
+/**
+ * Plans every month of `baseline`. The purchase is a withdrawal dated today, so it forfeits the
+ * current month's bonus.
+ */
+export function planScenario(baseline: ScenarioBaseline, scenario: ScenarioChanges): Plan {
   const purchaseMills = Math.min(scenario.purchaseMills, baseline.balanceMills);
   return {
     balanceMills: baseline.balanceMills - purchaseMills,
     owedInterestMills: baseline.owedInterestMills,
-    months: baseline.months.slice(0, scenario.monthCount).map((planned, index) => ({
+    months: baseline.months.map((planned, index) => ({
       ...planned,
       payments: listScenarioPayments(baseline, planned, scenario),
       hasForfeit: planned.hasForfeit || (index === 0 && purchaseMills > 0),

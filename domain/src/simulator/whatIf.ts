@@ -2,6 +2,7 @@ import type { Day } from '../calendar/day';
 import { LIMITS } from '../limits';
 import type { Mills } from '../money/mills';
 import type { Plan } from './baseline';
+import { type Doubling, getDoubling } from './doubling';
 import { projectPlan, removeInterest } from './projection';
 import { planScenario, type Scenario, type ScenarioBaseline } from './scenario';
 
@@ -24,6 +25,8 @@ export interface WhatIf {
   /** Whether the cap limits the last month's interest, which makes the curve straight. */
   reachesCap: boolean;
   reachesBalanceLimit: boolean;
+  /** Its day may be later than the last of `days`. */
+  doubling: Doubling | null;
 }
 
 function delayPlan(plan: Plan): Plan {
@@ -38,7 +41,8 @@ function listBalances(plan: Plan, projection = projectPlan(plan)): Mills[] {
 }
 
 export function projectWhatIf(baseline: ScenarioBaseline, scenario: Scenario): WhatIf {
-  const plan = planScenario(baseline, scenario);
+  const fullPlan = planScenario(baseline, scenario);
+  const plan = { ...fullPlan, months: fullPlan.months.slice(0, scenario.monthCount) };
   const projection = projectPlan(plan);
   const lastMonth = projection[projection.length - 1];
   const withInterest = listBalances(plan, projection);
@@ -56,5 +60,6 @@ export function projectWhatIf(baseline: ScenarioBaseline, scenario: Scenario): W
     finalMills,
     reachesCap: lastMonth !== undefined && lastMonth.baseMills === lastMonth.terms?.capMills,
     reachesBalanceLimit: finalMills.withInterest >= LIMITS.balanceMills,
+    doubling: getDoubling(fullPlan, baseline.today),
   };
 }

@@ -12,6 +12,16 @@ test('points are positioned by date and amount', () => {
   expect(layout.getLinePath([0, 50_000, 100_000])).toBe('M0,100L100,50L400,0');
 });
 
+test('a path limited by maxSegmentCount skips days and still ends on the last one', () => {
+  const layout = createChartLayout({
+    days: ['2024-06-01', '2024-06-02', '2024-06-03', '2024-06-04'],
+    maxMills: 100_000,
+    plot: { left: 0, top: 0, right: 300, bottom: 100 },
+    maxSegmentCount: 2,
+  });
+  expect(layout.getLinePath([0, 20_000, 50_000, 100_000])).toBe('M0,100L200,50L300,0');
+});
+
 test('the money axis reaches the largest amount', () => {
   const property = fc.property(fc.integer({ min: 0, max: 1e14 }), (maxMills) => {
     expect(listMoneyTicks(maxMills).pop()).toBeGreaterThanOrEqual(maxMills);

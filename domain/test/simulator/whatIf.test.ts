@@ -1,5 +1,5 @@
 import { LIMITS } from '../../src/limits';
-import { getDoubling } from '../../src/simulator/doubling';
+import { countInterestOnlyDoublingMonths } from '../../src/simulator/doubling';
 import {
   DEFAULT_SCENARIO,
   getInitialScenario,
@@ -20,7 +20,7 @@ function projectScenario(family, fields) {
 }
 
 function findDoubling(family, fields) {
-  return getDoubling(getAvaBaseline(family), { ...DEFAULT_SCENARIO, ...fields });
+  return projectScenario(family, fields).doubling;
 }
 
 /** Posts pocket money and interest through May 2025, and returns the Savings balance. */
@@ -94,20 +94,28 @@ test('a child with no money and no pocket money starts from an example weekly sa
   expect(getInitialScenario(getAvaBaseline(new TestBank())).weeklyMills).toBe(2_000);
 });
 
-describe('getDoubling', () => {
+describe('countInterestOnlyDoublingMonths', () => {
+  function countMonthsAtRate(baseRate) {
+    const baseline = getAvaBaseline(createSaver());
+    return countInterestOnlyDoublingMonths(baseline, { ...DEFAULT_SCENARIO, baseRate });
+  }
+
   test('interest of 5% a month doubles money in 15 months', () => {
-    expect(findDoubling(createSaver(), { baseRate: 60 }).interestOnlyMonthCount).toBe(15);
+    expect(countMonthsAtRate(60)).toBe(15);
   });
 
+  test('a rate of zero never doubles money', () => {
+    expect(countMonthsAtRate(0)).toBeNull();
+  });
+});
+
+describe('the doubling of a scenario', () => {
   test('with pocket money, the balance doubles on a payday, even beyond the horizon', () => {
     expect(findDoubling(createSaver(), { monthCount: 3 }).day).toBe('2024-11-02');
   });
 
   test('money never doubles without interest or payments', () => {
-    expect(findDoubling(createSaver(), { baseRate: 0, weeklyMills: 0 })).toMatchObject({
-      day: null,
-      interestOnlyMonthCount: null,
-    });
+    expect(findDoubling(createSaver(), { baseRate: 0, weeklyMills: 0 }).day).toBeNull();
   });
 
   test('an empty account has nothing to double', () => {

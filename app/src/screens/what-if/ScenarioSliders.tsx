@@ -1,6 +1,6 @@
 import type { Scenario, ScenarioBaseline } from '@bank/domain/simulator/scenario';
 import { listSliderStops } from '@bank/domain/simulator/sliderStops';
-import { type ComponentProps, memo, useMemo } from 'react';
+import { type ComponentProps, memo, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../ui/FormatContext';
 import { formatMonthCount } from '../../ui/formatDuration';
@@ -40,6 +40,10 @@ export function ScenarioSliders({ baseline, scenario, onChange }: ScenarioSlider
   const stops = useMemo(() => listSliderStops(baseline), [baseline]);
   const { averageWeeklyMills, balanceMills, currentTerms, capMills } = baseline;
   const weeklyMills = scenario.weeklyMills ?? averageWeeklyMills;
+  const changeKeepsCap = useCallback(
+    (keepsCap: boolean) => onChange((previous) => ({ ...previous, keepsCap })),
+    [onChange],
+  );
 
   return (
     <View>
@@ -83,7 +87,7 @@ export function ScenarioSliders({ baseline, scenario, onChange }: ScenarioSlider
         <SwitchRow
           label={`Interest stops at ${formatMoney(capMills)} a month`}
           value={scenario.keepsCap}
-          onChange={(keepsCap) => onChange((previous) => ({ ...previous, keepsCap }))}
+          onChange={changeKeepsCap}
         />
       )}
     </View>

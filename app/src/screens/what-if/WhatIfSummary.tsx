@@ -1,8 +1,13 @@
 import { getMonth } from '@bank/domain/calendar/month';
 import { LIMITS } from '@bank/domain/limits';
-import { type Doubling, getDoubling, MAX_DOUBLING_YEARS } from '@bank/domain/simulator/doubling';
+import {
+  countInterestOnlyDoublingMonths,
+  type Doubling,
+  MAX_DOUBLING_YEARS,
+} from '@bank/domain/simulator/doubling';
 import type { Scenario, ScenarioBaseline } from '@bank/domain/simulator/scenario';
 import type { WhatIf } from '@bank/domain/simulator/whatIf';
+import { useMemo } from 'react';
 import { AppText } from '../../ui/AppText';
 import { type Format, useFormat } from '../../ui/FormatContext';
 import { formatMonthCount } from '../../ui/formatDuration';
@@ -26,8 +31,12 @@ function describeOutcome({ finalMills }: WhatIf, monthCount: number, { formatMon
   return `${gain} Start a year later, and you miss ${formatMoney(withInterest - lateStart)}.`;
 }
 
-function describeDoubling(doubling: Doubling, { formatMoney, formatMonth }: Format) {
-  const { startMills, day, interestOnlyMonthCount, hasPayments } = doubling;
+function describeDoubling(
+  doubling: Doubling,
+  interestOnlyMonthCount: number | null,
+  { formatMoney, formatMonth }: Format,
+) {
+  const { startMills, day, hasPayments } = doubling;
   const period =
     interestOnlyMonthCount === null
       ? `would not double it in ${MAX_DOUBLING_YEARS} years`
@@ -41,11 +50,20 @@ function describeDoubling(doubling: Doubling, { formatMoney, formatMonth }: Form
 
 export function WhatIfSummary({ baseline, scenario, whatIf }: WhatIfSummaryProps) {
   const format = useFormat();
-  const doubling = getDoubling(baseline, scenario);
+  const { doubling } = whatIf;
+  const { purchaseMills, baseRate, keepsCap } = scenario;
+  const interestOnlyMonthCount = useMemo(
+    () => countInterestOnlyDoublingMonths(baseline, { purchaseMills, baseRate, keepsCap }),
+    [baseline, purchaseMills, baseRate, keepsCap],
+  );
   return (
     <LeafCard tinted>
       <AppText variant="child">{describeOutcome(whatIf, scenario.monthCount, format)}</AppText>
-      {doubling !== null && <AppText variant="child">{describeDoubling(doubling, format)}</AppText>}
+      {doubling !== null && (
+        <AppText variant="child">
+          {describeDoubling(doubling, interestOnlyMonthCount, format)}
+        </AppText>
+      )}
       {whatIf.reachesCap && (
         <AppText variant="child">
           Once interest reaches its monthly limit, the line stops bending upwards.

@@ -1,7 +1,7 @@
 import type { Mills } from '@bank/domain/money/mills';
 import { getInitialScenario, getScenarioBaseline } from '@bank/domain/simulator/scenario';
 import { projectWhatIf } from '@bank/domain/simulator/whatIf';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useBank, useToday } from '../../state/bankHooks';
 
 type GuessStage = 'none' | 'guessing' | 'revealed';
@@ -18,12 +18,14 @@ export function useWhatIf(childId: string, startsWithGuess: boolean) {
   const whatIf = useMemo(() => projectWhatIf(baseline, scenario), [baseline, scenario]);
 
   /** Changes the horizon, because the answer for the current one is already on screen. */
-  function startGuess() {
-    const longerMonthCount = GUESS_MONTH_COUNTS.find((count) => count > scenario.monthCount);
-    setScenario({ ...scenario, monthCount: longerMonthCount ?? GUESS_MONTH_COUNTS[0] });
+  const startGuess = useCallback(() => {
+    setScenario((previous) => {
+      const longerMonthCount = GUESS_MONTH_COUNTS.find((count) => count > previous.monthCount);
+      return { ...previous, monthCount: longerMonthCount ?? GUESS_MONTH_COUNTS[0] };
+    });
     setGuessMills(null);
     setGuessStage('guessing');
-  }
+  }, []);
 
   return {
     baseline,

@@ -22,22 +22,23 @@ interface ChartAxesProps {
   formatMoneyLabel: (mills: number) => string;
 }
 
+/** Ticks are keyed by index, so that a change of scale updates their elements without remounting. */
 export function ChartAxes({ layout, fontSize, formatMoneyLabel }: ChartAxesProps) {
   const { colors } = useAppTheme();
   const { left, right, bottom } = layout.plot;
   const textProps = { fontSize, fontFamily: FONT_FAMILY, fill: colors.onSurfaceVariant };
   return (
     <G>
-      {layout.moneyTicks.map(({ mills, y }) => (
-        <Fragment key={mills}>
+      {layout.moneyTicks.map(({ mills, y }, index) => (
+        <Fragment key={index}>
           <AxisLine x1={left} x2={right} y1={y} y2={y} stroke={colors.outlineVariant} />
           <AxisLabel {...textProps} x={left - AXIS_LABEL_GAP} y={y + fontSize / 3} textAnchor="end">
             {formatMoneyLabel(mills)}
           </AxisLabel>
         </Fragment>
       ))}
-      {layout.dateTicks.map(({ label, x }) => (
-        <Fragment key={x}>
+      {layout.dateTicks.map(({ label, x }, index) => (
+        <Fragment key={index}>
           <AxisLine x1={x} x2={x} y1={bottom} y2={bottom + TICK_LENGTH} stroke={colors.outline} />
           <AxisLabel
             {...textProps}

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AmountText } from '../AmountText';
 import { AppText } from '../AppText';
@@ -10,7 +11,11 @@ const MIN_NAME_WIDTH = 110;
 
 /** The legend, with each series' value at `index`. */
 export function ChartReadout({ series, index }: { series: readonly ChartSeries[]; index: number }) {
-  const nameStyle = [wrappingItem, { flexBasis: MIN_NAME_WIDTH * useFontScale() }];
+  const fontScale = useFontScale();
+  const nameStyle = useMemo(
+    () => [wrappingItem, { flexBasis: MIN_NAME_WIDTH * fontScale }],
+    [fontScale],
+  );
   return (
     <View role="list" style={styles.list}>
       {series.map(({ name, colour, pattern, values }) => (

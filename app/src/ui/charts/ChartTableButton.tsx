@@ -1,5 +1,5 @@
 import { mdiFormatListBulleted } from '@mdi/js';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -36,13 +36,10 @@ function ChartRows({ days, series }: ChartData) {
 /** Opens a chart's text equivalent: evenly spaced points that end with the last one. */
 export function ChartTableButton(data: ChartData) {
   const [isOpen, setIsOpen] = useState(false);
+  const openDialog = useCallback(() => setIsOpen(true), []);
   return (
     <>
-      <IconButton
-        icon={mdiFormatListBulleted}
-        label="Show the numbers"
-        onPress={() => setIsOpen(true)}
-      />
+      <IconButton icon={mdiFormatListBulleted} label="Show the numbers" onPress={openDialog} />
       <Dialog
         visible={isOpen}
         title="The chart in numbers"

@@ -29,6 +29,8 @@ interface MoneyChartProps extends ChartData {
   /** The accessible name. */
   label: string;
   maxMills: Mills;
+  /** Limits the segments of each path. Only for series without spikes. */
+  maxSegmentCount?: number;
   selectedIndex: number;
   onSelect: (index: number) => void;
   /** Makes a touch report the amount at its height instead of selecting a day. */
@@ -57,6 +59,7 @@ export function MoneyChart(props: MoneyChartProps) {
   const layout = createChartLayout({
     days,
     maxMills,
+    maxSegmentCount: props.maxSegmentCount,
     dateLabelWidth: DATE_LABEL_WIDTH_EM * fontSize,
     plot: {
       left: Math.max(...labelLengths) * CHARACTER_WIDTH_EM * fontSize + AXIS_LABEL_GAP,

@@ -15,6 +15,8 @@ import { useSelectedIndex } from './useSelectedIndex';
 import { useWhatIfSeries } from './useWhatIfSeries';
 
 const INTEREST_AREA_OPACITY = 0.35;
+// One point a quarter at 20 years, which keeps the point where the late start begins.
+const MAX_SEGMENT_COUNT = 80;
 
 export function WhatIfChart({ whatIf, guessMills }: { whatIf: WhatIf; guessMills?: Mills }) {
   const { colors } = useAppTheme();
@@ -41,6 +43,7 @@ export function WhatIfChart({ whatIf, guessMills }: { whatIf: WhatIf; guessMills
           whatIf.finalMills.withoutInterest,
           guessMills ?? 0,
         )}
+        maxSegmentCount={MAX_SEGMENT_COUNT}
         selectedIndex={index}
         onSelect={setIndex}
       >
