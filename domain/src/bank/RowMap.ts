@@ -26,6 +26,7 @@ export class RowMap<Row extends { id: string; deleted: boolean }> {
 
   /** Lists every row, deleted or not, in no particular order. */
   listAll(): Row[] {
+    if (this.base.size === 0) return [...this.recent.values()];
     const unchanged = [...this.base.values()].filter((row) => !this.recent.has(row.id));
     return [...unchanged, ...this.recent.values()];
   }

@@ -31,13 +31,14 @@ export function getTable<Table extends TableName>(
 
 /** Returns `bank` with `rows` inserted or replaced as they are. No rule is checked. */
 export function putRows(bank: Bank, rows: Rows): Bank {
-  let next = { ...bank, ledgers: indexLedgers(bank.ledgers, rows, bank.transactions) };
+  const next = { ...bank, ledgers: indexLedgers(bank.ledgers, rows, bank.transactions) };
+  const nextTables: Record<TableName, RowMap<RowOf<TableName>>> = next;
   for (const table of TABLE_NAMES) {
     const tableRows: readonly RowOf<TableName>[] = rows[table] ?? [];
     if (tableRows.length === 0) continue;
     const stored = getTable(bank, table);
-    const newRowCount = tableRows.filter((row) => !stored.get(row.id)).length;
-    next = { ...next, [table]: stored.put(tableRows), rowCount: next.rowCount + newRowCount };
+    next.rowCount += tableRows.filter((row) => !stored.get(row.id)).length;
+    nextTables[table] = stored.put(tableRows);
   }
   return next;
 }

@@ -26,8 +26,12 @@ export function mapTables(
 
 /** Combines batches. Where an id repeats, the row from the later batch is kept. */
 export function mergeRows(batches: readonly Rows[]): Rows {
+  const presentTables = new Set<string>();
+  for (const batch of batches) {
+    for (const table of Object.keys(batch)) presentTables.add(table);
+  }
   return mapTables(<Table extends TableName>(table: Table) => {
-    if (!batches.some((batch) => batch[table])) return undefined;
+    if (!presentTables.has(table)) return undefined;
     const rowsById = new Map<string, RowOf<Table>>();
     for (const batch of batches) {
       for (const row of batch[table] ?? []) rowsById.set(row.id, row);

@@ -44,12 +44,13 @@ function formatDayInZone(epochMs: number, timeZone: string): Day {
   return `${year}-${month}-${day}`;
 }
 
-// Formatting is slow, and every rule of a batch of changes asks about the same instant.
-let lastResult = { epochMs: NaN, timeZone: '', day: '' };
+// Formatting is slow, and consecutive calls ask about the same second, within which no day ends.
+let lastResult = { epochSeconds: NaN, timeZone: '', day: '' };
 
 export function getDayInZone(epochMs: number, timeZone: string): Day {
-  if (epochMs !== lastResult.epochMs || timeZone !== lastResult.timeZone) {
-    lastResult = { epochMs, timeZone, day: formatDayInZone(epochMs, timeZone) };
+  const epochSeconds = Math.floor(epochMs / 1000);
+  if (epochSeconds !== lastResult.epochSeconds || timeZone !== lastResult.timeZone) {
+    lastResult = { epochSeconds, timeZone, day: formatDayInZone(epochMs, timeZone) };
   }
   return lastResult.day;
 }

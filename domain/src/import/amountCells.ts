@@ -62,7 +62,7 @@ export function parseRoundedCell(cell: Cell, syntax: AmountSyntax): ParsedAmount
 /** Returns the mark that `digits` can only be using for decimals. */
 function findEvidentMark(digits: string): DecimalMark | undefined {
   const mark = digits.lastIndexOf(',') > digits.lastIndexOf('.') ? ',' : '.';
-  const occursOnce = digits.split(mark).length === 2;
+  const occursOnce = digits.includes(mark) && digits.indexOf(mark) === digits.lastIndexOf(mark);
   return occursOnce && !GROUPED_OR_DECIMAL.test(digits) ? mark : undefined;
 }
 

@@ -22,10 +22,10 @@ function getFingerprint(id: string): string {
   return id.slice(0, FINGERPRINT_LENGTH);
 }
 
-/** Adds `delta` to a counter, and returns its previous value. */
-function addToCount(counts: Map<string, number>, key: string, delta: number): number {
+/** Increments a counter, and returns its previous value. */
+function incrementCount(counts: Map<string, number>, key: string): number {
   const count = counts.get(key) ?? 0;
-  counts.set(key, count + delta);
+  counts.set(key, count + 1);
   return count;
 }
 
@@ -36,6 +36,29 @@ function listMatchingKeys(row: Transaction, keysByFingerprint: Map<string, strin
   if (row.deleted) return keys;
   const currentKey = getContentKey(row.date, getSignedMills(row), row.note);
   return currentKey === importedKey ? keys : [...keys, currentKey];
+}
+
+/** Counts, by content key, the entries that a row of `known` matches. */
+function countMatches(
+  known: readonly Transaction[],
+  keyed: readonly { key: string; fingerprint: string }[],
+  entryCounts: Map<string, number>,
+): Map<string, number> {
+  const matchCounts = new Map<string, number>();
+  if (known.length === 0) return matchCounts;
+
+  const keysByFingerprint = new Map(keyed.map(({ fingerprint, key }) => [fingerprint, key]));
+  const hasUnmatchedEntry = (key: string) =>
+    (matchCounts.get(key) ?? 0) < (entryCounts.get(key) ?? 0);
+  // Edited rows have two keys and go last, so that they take no entry which another row needs.
+  const keyLists = known
+    .map((row) => listMatchingKeys(row, keysByFingerprint))
+    .sort((left, right) => left.length - right.length);
+  for (const keys of keyLists) {
+    const key = keys.find(hasUnmatchedEntry);
+    if (key !== undefined) incrementCount(matchCounts, key);
+  }
+  return matchCounts;
 }
 
 /**
@@ -51,27 +74,16 @@ export function findDuplicates(
   const entryCounts = new Map<string, number>();
   const keyed = entries.map((entry) => {
     const key = getContentKey(entry.date, entry.mills, entry.note);
-    const occurrence = String(addToCount(entryCounts, key, 1));
-    const fingerprint = getFingerprint(deriveId('import', entry.accountId, occurrence, key));
-    return { entry, key, fingerprint };
+    const occurrence = incrementCount(entryCounts, key);
+    const derivedId = deriveId('import', entry.accountId, String(occurrence), key);
+    return { entry, key, occurrence, fingerprint: getFingerprint(derivedId) };
   });
 
-  const keysByFingerprint = new Map(keyed.map(({ fingerprint, key }) => [fingerprint, key]));
-  const matchCounts = new Map<string, number>();
-  const hasUnmatchedEntry = (key: string) =>
-    (matchCounts.get(key) ?? 0) < (entryCounts.get(key) ?? 0);
-  // Edited rows have two keys and go last, so that they take no entry which another row needs.
-  const keyLists = known
-    .map((row) => listMatchingKeys(row, keysByFingerprint))
-    .sort((left, right) => left.length - right.length);
-  for (const keys of keyLists) {
-    const key = keys.find(hasUnmatchedEntry);
-    if (key !== undefined) addToCount(matchCounts, key, 1);
-  }
-
-  return keyed.map(({ entry, key, fingerprint }) => ({
-    id: fingerprint + importId.slice(FINGERPRINT_LENGTH),
-    isDuplicate: addToCount(matchCounts, key, -1) > 0,
+  const matchCounts = countMatches(known, keyed, entryCounts);
+  const idSuffix = importId.slice(FINGERPRINT_LENGTH);
+  return keyed.map(({ entry, key, occurrence, fingerprint }) => ({
+    id: fingerprint + idSuffix,
+    isDuplicate: occurrence < (matchCounts.get(key) ?? 0),
     ...entry,
   }));
 }

@@ -11,6 +11,7 @@ const AMOUNT_PARTS = /^([^\d.,]*)([\d.,](?:[\d.,\s'’]*[\d.,])?)([^\d.,]*)$/;
 const TEXT_GUARD = /^'/;
 const CREDIT_SUFFIX = /([\d\s])cr$/;
 const DEBIT_SUFFIX = /([\d\s])dr$/;
+const PLAIN_AMOUNT = /^-?[\d.,]+$/;
 const VALID_SIGNS = ['', '+', '-', '()'];
 
 function normaliseCharacters(text: string): string {
@@ -45,7 +46,13 @@ function isCurrencyAffix(affix: string): boolean {
  * label. Returns null when `text` holds anything else.
  */
 export function splitAmountText(text: string): { isNegative: boolean; digits: string } | null {
-  const match = text.length <= 64 ? AMOUNT_PARTS.exec(normaliseCharacters(text)) : null;
+  if (text.length > 64) return null;
+  // Most cells of a large file need no normalisation.
+  if (PLAIN_AMOUNT.test(text)) {
+    const isNegative = text.startsWith('-');
+    return { isNegative, digits: isNegative ? text.slice(1) : text };
+  }
+  const match = AMOUNT_PARTS.exec(normaliseCharacters(text));
   if (!match) return null;
   const [, prefix = '', digits = '', suffix = ''] = match;
 
