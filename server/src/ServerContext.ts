@@ -6,6 +6,7 @@ import type { Db } from './database/Tables';
 import type { ServerLimits } from './limits';
 import type { LiveUpdates } from './live/startLiveUpdates';
 import type { AccessTokens } from './sessions/accessTokens';
+import type { SessionRowLoader } from './sessions/createSessionRowLoader';
 import type { CodeSender } from './signIn/CodeSender';
 
 /** The dependencies that `createServer` hands to every use case. */
@@ -15,6 +16,7 @@ export interface ServerContext {
   clock: Clock;
   codeSender: CodeSender;
   accessTokens: AccessTokens;
+  loadSessionRow: SessionRowLoader;
   liveUpdates: LiveUpdates;
   enqueueForFamily: FamilyQueue;
   limits: ServerLimits;

@@ -19,6 +19,7 @@ import { registerRoutes } from './registerRoutes';
 import { registerScheduler } from './scheduler/registerScheduler';
 import type { ServerContext } from './ServerContext';
 import { createAccessTokens } from './sessions/accessTokens';
+import { createSessionRowLoader } from './sessions/createSessionRowLoader';
 import { registerAccessControl } from './sessions/registerAccessControl';
 import type { CodeSender } from './signIn/CodeSender';
 import { registerWebApp } from './web/registerWebApp';
@@ -58,6 +59,7 @@ async function createContext(
     clock: options.clock,
     codeSender: options.codeSender,
     accessTokens: await createAccessTokens(options.jwtSecret),
+    loadSessionRow: createSessionRowLoader(options.database.db),
     liveUpdates: startLiveUpdates(options.database, server.log),
     enqueueForFamily: createFamilyQueue(),
     limits,

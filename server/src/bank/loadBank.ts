@@ -48,5 +48,6 @@ export async function loadBank(
   base?: Bank,
 ): Promise<Bank> {
   const selections = [...(base ? [] : RESIDENT_SELECTIONS), ...listScopeSelections(scope)];
+  if (base && selections.length === 0) return base;
   return putRows(base ?? EMPTY_BANK, await selectRows(db, familyId, selections));
 }

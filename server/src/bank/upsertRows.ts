@@ -1,5 +1,5 @@
 import { type RowOf, type Rows, TABLE_NAMES, type TableName } from '@bank/domain/bank/tables';
-import { createParameters, executeSql } from '../database/executeSql';
+import { executeSql } from '../database/executeSql';
 import type { Db } from '../database/Tables';
 import { TABLE_SQL } from './tableSql';
 
@@ -28,31 +28,26 @@ function listInWriteOrder(rows: Rows): TableRow[] {
   });
 }
 
+/** Omits null values, since a missing key is read as NULL. */
 function toRecord({ table, row }: TableRow, familyId: string, stamp: number): object {
   const fields: Record<string, unknown> = row;
   const record: Record<string, unknown> = {};
-  for (const { field, column } of TABLE_SQL[table].columns) record[column] = fields[field];
-  return Object.assign(record, { family_id: familyId, stamp });
+  for (const { field, column } of TABLE_SQL[table].columns) {
+    if (fields[field] !== null) record[column] = fields[field];
+  }
+  record.family_id = familyId;
+  record.stamp = stamp;
+  return record;
 }
 
-/** Writes `chunk`, records its stamps and advances the family's clock, in one statement. */
-async function upsertChunk(db: Db, clock: FamilyClock, chunk: TableRow[]): Promise<FamilyClock> {
-  const { familyId, nextStamp } = clock;
-  const { values, bind } = createParameters();
-  const family = bind(familyId);
-  const firstStamp = bind(nextStamp);
-  const lastStamp = bind(nextStamp + chunk.length - 1);
-
-  const tables = [...new Set(chunk.map(({ table }) => table))];
-  const upserts = tables.map((table) => {
+/** The parameters are the family's id, the first and last stamps, and each table's records. */
+function createUpsertSql(tables: TableName[]): string {
+  const upserts = tables.map((table, index) => {
     const { name, updateList } = TABLE_SQL[table];
-    const records = chunk.flatMap((entry, index) =>
-      entry.table === table ? [toRecord(entry, familyId, nextStamp + index)] : [],
-    );
     // xmax is zero for an inserted row, and not for an updated one.
     return `written_${name} as (
       insert into ${name}
-      select * from json_populate_recordset(null::${name}, ${bind(JSON.stringify(records))})
+      select * from json_populate_recordset(null::${name}, $${index + 4})
       on conflict (id, family_id) do update set ${updateList}
       returning xmax = 0 as is_new
     )`;
@@ -60,19 +55,38 @@ async function upsertChunk(db: Db, clock: FamilyClock, chunk: TableRow[]): Promi
   const newRowCounts = tables.map(
     (table) => `(select count(*) from written_${TABLE_SQL[table].name} where is_new)`,
   );
-
-  const [updated] = await executeSql<FamilyClock>(
-    db,
-    `with ${upserts.join(', ')}, stamp_range as (
-      insert into stamp_ranges (family_id, first_stamp, last_stamp)
-      values (${family}, ${firstStamp}, ${lastStamp})
+  return `
+    with ${upserts.join(', ')}, stamp_range as (
+      insert into stamp_ranges (family_id, first_stamp, last_stamp) values ($1, $2, $3)
     )
-    update family_clocks
-    set last_stamp = ${lastStamp}, row_count = row_count + ${newRowCounts.join(' + ')}
-    where family_id = ${family}
-    returning family_id, last_stamp + 1 as next_stamp, row_count`,
-    values,
-  );
+    update family_clocks set last_stamp = $3, row_count = row_count + ${newRowCounts.join(' + ')}
+    where family_id = $1
+    returning family_id, last_stamp + 1 as next_stamp, row_count`;
+}
+
+const upsertSqlByTables = new Map<string, string>();
+
+function getUpsertSql(tables: TableName[]): string {
+  const key = tables.join();
+  const sql = upsertSqlByTables.get(key) ?? createUpsertSql(tables);
+  upsertSqlByTables.set(key, sql);
+  return sql;
+}
+
+/** Writes `chunk`, records its stamps and advances the family's clock, in one statement. */
+async function upsertChunk(db: Db, clock: FamilyClock, chunk: TableRow[]): Promise<FamilyClock> {
+  const { familyId, nextStamp } = clock;
+  const recordsByTable = new Map<TableName, object[]>();
+  chunk.forEach((entry, index) => {
+    const records = recordsByTable.get(entry.table) ?? [];
+    records.push(toRecord(entry, familyId, nextStamp + index));
+    recordsByTable.set(entry.table, records);
+  });
+
+  const sql = getUpsertSql([...recordsByTable.keys()]);
+  const recordsJson = [...recordsByTable.values()].map((records) => JSON.stringify(records));
+  const values = [familyId, nextStamp, nextStamp + chunk.length - 1, ...recordsJson];
+  const [updated] = await executeSql<FamilyClock>(db, sql, values);
   if (!updated) throw new Error(`No family_clocks row for familyId=${familyId}`);
   return updated;
 }

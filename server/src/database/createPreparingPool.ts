@@ -41,7 +41,8 @@ export function createPreparingPool(config: pg.PoolConfig): PostgresPool {
     function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
       const name = getStatementName(text, values.length);
       corkUntilNextTick(client);
-      return client.query({ name, text, values }).catch((error: Error) => {
+      // `pg` copies a config object by property descriptors, which is slow, so it holds the minimum.
+      return client.query(name ? { name, text } : text, values).catch((error: Error) => {
         if (!isTransientError(error)) throw error;
         hasFailed = true;
         throw new DatabaseUnavailableError(error);

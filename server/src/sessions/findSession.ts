@@ -1,7 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@bank/domain/calendar/durations';
 import type { Actor } from '@bank/domain/family/actor';
 import type { User } from '@bank/domain/family/member';
-import { executeSql } from '../database/executeSql';
 import type { ServerContext } from '../ServerContext';
 import type { TokenClaims } from './accessTokens';
 
@@ -18,22 +17,6 @@ export interface Session {
   familyId: string | null;
 }
 
-interface SessionRow {
-  lastUsedAt: Date;
-  email: string | null;
-  familyId: string | null;
-  role: Actor['role'];
-}
-
-const SESSION_SQL = `
-  select sessions.last_used_at, users.email,
-    coalesce(members.family_id, sessions.family_id) as family_id,
-    case when sessions.child_id is null then coalesce(members.role, 'OWNER') else 'CHILD' end as role
-  from sessions
-  left join users on users.id = sessions.user_id
-  left join members on members.id = sessions.user_id and not members.deleted
-  where sessions.id = $1 and coalesce(sessions.user_id, sessions.child_id) = $2`;
-
 /** A session whose `lastUsedAt` is not later than the result has expired. */
 export function getIdleCutoff(now: Date): Date {
   return new Date(now.getTime() - SESSION_IDLE_TIMEOUT_MS);
@@ -41,10 +24,10 @@ export function getIdleCutoff(now: Date): Date {
 
 /** Resolves verified `claims` to who is asking, and renews the session. Null once it has ended. */
 export async function findSession(
-  { db, clock }: ServerContext,
+  { db, clock, loadSessionRow }: ServerContext,
   claims: TokenClaims,
 ): Promise<Session | null> {
-  const [row] = await executeSql<SessionRow>(db, SESSION_SQL, [claims.sid, claims.sub]);
+  const row = await loadSessionRow(claims);
   if (!row) return null;
 
   const now = clock.now();
