@@ -11,21 +11,7 @@ const ESM_ONLY_PACKAGES = [
 
 /** Jest options shared by every project that runs in Node. Tests are transpiled, not type-checked. */
 export const nodeJestPreset = {
-  testEnvironment: 'node',
-  transform: {
-    '\\.(ts|m?js)$': [
-      'ts-jest',
-      {
-        diagnostics: false,
-        tsconfig: {
-          target: 'ES2022',
-          module: 'CommonJS',
-          allowJs: true,
-          esModuleInterop: true,
-          isolatedModules: true,
-        },
-      },
-    ],
-  },
+  testEnvironment: '<rootDir>/../test/NodeEnvironment.js',
+  transform: { '\\.(ts|m?js)$': '@sucrase/jest-plugin' },
   transformIgnorePatterns: [`/node_modules/(?!(.*/)?(${ESM_ONLY_PACKAGES.join('|')})/)`],
 };

@@ -22,9 +22,14 @@ export function createPhoneJestConfig(platform) {
   return {
     preset: '@react-native/jest-preset',
     displayName: platform,
+    testEnvironment: '<rootDir>/../test/NodeEnvironment.js',
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     testMatch: ['<rootDir>/test/flows/*.test.tsx', `<rootDir>/test/flows/${platform}/*.test.tsx`],
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!(.*/node_modules/)?(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+    // The app and React Native go through Babel, as on a phone. Sucrase is faster for the rest.
+    transform: { '/node_modules/(?!@?react-native).*\\.m?js$': '@sucrase/jest-plugin' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(.*/node_modules/)?(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+    ],
   };
 }

@@ -121,11 +121,14 @@ test('7. No double posting', async ({ family, openDevice }) => {
   await family.runInterest([ava.everydayAccountId, ava.savingsAccountId], getPastMonth(1));
   const expectedRows = await family.pullRows('transactions');
   const page = await openDevice({ email: family.email });
+  await page.clock.install();
 
   await getButton(page, 'Run monthly interest').click();
 
   await expect(getGroup(page, "Ava's Everyday")).toContainText('Already calculated');
   await expect(getGroup(page, "Ava's Savings")).toContainText('Already calculated');
+  // The double-tap guard also disables the button, until its timer fires.
+  await page.clock.runFor(1000);
   await expect(getButton(page, 'Post interest')).toBeDisabled();
   expect(await family.pullRows('transactions')).toEqual(expectedRows);
 });
@@ -175,8 +178,8 @@ test('9. Monthly summary', async ({ family, openDevice }) => {
 
 test('10. Offline sync', async ({ family, openDevice }) => {
   await family.addChild('Ava');
-  const deviceA = await openDevice({ email: family.email });
-  const deviceB = await openDevice({ email: family.email });
+  const deviceA = await openDevice({ serviceWorkers: 'allow', email: family.email });
+  const deviceB = await openDevice({ serviceWorkers: 'allow', email: family.email });
   await openAccount(deviceA, 'Ava', 'Savings');
   await openAccount(deviceB, 'Ava', 'Savings');
   await getButton(deviceA, 'Lodge').click();
@@ -194,7 +197,7 @@ test('10. Offline sync', async ({ family, openDevice }) => {
 
 test('11. Offline interest', async ({ family, openDevice }) => {
   await family.addChild('Ava');
-  const page = await openDevice({ email: family.email });
+  const page = await openDevice({ serviceWorkers: 'allow', email: family.email });
   await expect(getButton(page, 'Run monthly interest')).toBeEnabled();
 
   await goOffline(page);

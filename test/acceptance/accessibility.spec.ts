@@ -149,7 +149,6 @@ test('every route passes axe, fits 320 px at 200% text and is keyboard-operable'
   const user = await backend.signIn();
   const page = await openDevice({
     reducedMotion: 'reduce',
-    serviceWorkers: 'block',
   });
   await disableTransitions(page);
   await checkAudience(page, 'signedOut');

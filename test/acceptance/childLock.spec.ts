@@ -3,6 +3,7 @@ import { getRoutes } from '../support/appRoutes';
 import { enterPin, handOverDevice, PIN } from '../support/childView';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getScreenTitle, getText } from '../support/locators';
+import { openPath } from '../support/openPath';
 
 function fillPath({ path }, child) {
   return `/${path.replace(':childId', child.id).replace(/:\w+/, child.savingsAccountId)}`;
@@ -45,10 +46,18 @@ test('only the PIN leads out of the child view', async ({ family, openDevice }) 
     }
   });
 
-  await test.step('the typed address of every screen that is not for children', async () => {
+  await test.step('a typed address, which loads the app again', async () => {
+    for (const path of ['/settings', `/account/${ava.savingsAccountId}/new?kind=LODGEMENT`]) {
+      await page.goto(path);
+      await expectOnlyAva(page);
+    }
+  });
+
+  await test.step('the address of every screen that is not for children', async () => {
     const routes = ['signedOut', 'noFamily', 'parent'].flatMap(getRoutes);
     for (const route of routes.filter(({ audiences }) => !audiences.includes('child'))) {
-      await page.goto(fillPath(route, ava));
+      await openPath(page, fillPath(route, ava));
+      await expect(page).toHaveURL('/');
       await expectOnlyAva(page);
     }
   });

@@ -62,7 +62,7 @@ test('the device that loses an interest race is offered the remaining accounts',
     createLodgement(ava.everydayAccountId, 12000, getDayInPastMonth(1)),
     createLodgement(ava.savingsAccountId, 10000, getDayInPastMonth(1)),
   ]);
-  const page = await openDevice({ email: family.email, serviceWorkers: 'block' });
+  const page = await openDevice({ email: family.email });
   await page.route(
     '**/interest-runs',
     async (route) => {
@@ -89,7 +89,7 @@ test('a queued entry whose month has closed can be applied as a correction', asy
 }) => {
   const { everydayAccountId } = await family.addChild('Ava');
   await family.addTransactions([createLodgement(everydayAccountId, 12000, getDayInPastMonth(1))]);
-  const page = await openDevice({ email: family.email });
+  const page = await openDevice({ serviceWorkers: 'allow', email: family.email });
   await getButton(page, 'Lodge for Ava').click();
   await getField(page, 'Amount').fill('120');
   await getField(page, 'Date').fill(getDayInPastMonth(1));

@@ -146,7 +146,7 @@ test('an expired session leads to Sign-in and keeps the queue', async ({
   openDevice,
 }) => {
   await family.addChild('Ava');
-  const page = await openDevice({ email: family.email });
+  const page = await openDevice({ serviceWorkers: 'allow', email: family.email });
   await expectBalance(page, '€0.00');
   await goOffline(page);
   await lodgeForAva(page, '5');
@@ -171,7 +171,7 @@ test('after a restore from pg_dump, a device fetches again and keeps its outbox'
   const user = await backend.signIn();
   const family = await createFamily(user);
   const { everydayAccountId: accountId } = await family.addChild('Ava');
-  const page = await openDevice({ baseURL: backend.url });
+  const page = await openDevice({ serviceWorkers: 'allow', baseURL: backend.url });
   await signInOnPage(page, backend.inbox, user.email);
   await lodgeForAva(page, '1');
   await expectServerAmounts(family, [100]);

@@ -4,7 +4,7 @@ import { generateEmail } from '../support/startBackend';
 
 test('Sign-in names each failure and keeps what was typed', async ({ backend, openDevice }) => {
   const email = generateEmail();
-  const page = await openDevice({ serviceWorkers: 'block' });
+  const page = await openDevice();
 
   await getField(page, 'E-mail').fill('mum at example');
   await getButton(page, 'Send code').click();

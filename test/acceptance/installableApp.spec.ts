@@ -1,5 +1,6 @@
 import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { getLaunchOptions } from '../support/chromium';
 import { goOffline, goOnline, signInOnPage, waitForServiceWorker } from '../support/device';
 import { expect, test as baseTest } from '../support/fixtures';
 import { getButton, getField } from '../support/locators';
@@ -36,6 +37,9 @@ const test = baseTest.extend<{ deployment: { url: string; deployNextVersion(): P
   },
 });
 
+// The headless shell cannot install apps.
+test.use({ launchOptions: getLaunchOptions() });
+
 async function downloadUpdate(page: Page) {
   await goOffline(page);
   await goOnline(page);
@@ -51,7 +55,7 @@ async function fillChildName(page: Page, name: string) {
 test('the first visit stays within its download budget and precaches nothing', async ({
   openDevice,
 }) => {
-  const page = await openDevice();
+  const page = await openDevice({ serviceWorkers: 'allow' });
   await getButton(page, 'Send code').waitFor();
   await page.waitForLoadState('networkidle');
 
@@ -63,7 +67,7 @@ test('the first visit stays within its download budget and precaches nothing', a
 });
 
 test('Chromium considers the app installable', async ({ openDevice }) => {
-  const page = await openDevice();
+  const page = await openDevice({ serviceWorkers: 'allow' });
   const session = await page.context().newCDPSession(page);
 
   const { installabilityErrors } = await session.send('Page.getInstallabilityErrors');
@@ -73,7 +77,7 @@ test('Chromium considers the app installable', async ({ openDevice }) => {
 });
 
 test('signing in asks for persistent storage', async ({ backend, family, openDevice }) => {
-  const page = await openDevice();
+  const page = await openDevice({ serviceWorkers: 'allow' });
   const calls = await page.evaluateHandle(() => {
     const recordedCalls: string[] = [];
     navigator.storage.persist = async () => {
@@ -89,7 +93,7 @@ test('signing in asks for persistent storage', async ({ backend, family, openDev
 });
 
 test('the service worker caches every built asset', async ({ openDevice }) => {
-  const page = await openDevice();
+  const page = await openDevice({ serviceWorkers: 'allow' });
   await waitForServiceWorker(page);
 
   const cachedPaths = await page.evaluate(async () => {
@@ -102,7 +106,7 @@ test('the service worker caches every built asset', async ({ openDevice }) => {
 });
 
 test('a screen that was never visited opens with no connection', async ({ family, openDevice }) => {
-  const firstPage = await openDevice({ email: family.email });
+  const firstPage = await openDevice({ serviceWorkers: 'allow', email: family.email });
   await firstPage.getByText('Add your first child').waitFor();
   await goOffline(firstPage);
   await firstPage.close();
@@ -119,7 +123,11 @@ test('an update waits while another window has a half-filled form', async ({
   family,
   openDevice,
 }) => {
-  const page = await openDevice({ email: family.email, baseURL: deployment.url });
+  const page = await openDevice({
+    serviceWorkers: 'allow',
+    email: family.email,
+    baseURL: deployment.url,
+  });
   await fillChildName(page, 'Av');
   await waitForServiceWorker(page);
   await deployment.deployNextVersion();
@@ -138,7 +146,11 @@ test('an update takes over on reload and keeps the outbox', async ({
   family,
   openDevice,
 }) => {
-  const page = await openDevice({ email: family.email, baseURL: deployment.url });
+  const page = await openDevice({
+    serviceWorkers: 'allow',
+    email: family.email,
+    baseURL: deployment.url,
+  });
   await fillChildName(page, 'Ava');
   await waitForServiceWorker(page);
   await deployment.deployNextVersion();

@@ -73,7 +73,7 @@ test('a screen whose script failed to load opens after Try again', async ({
   openDevice,
 }) => {
   await family.addChild('Ava');
-  const page = await openDevice({ email: family.email, serviceWorkers: 'block' });
+  const page = await openDevice({ email: family.email });
   await page.route(SCREENS_CHUNK, (route) => route.abort());
   await page.reload();
   await getButton(page, /^Ava, total/).click();
@@ -89,7 +89,7 @@ test('a screen that throws offers a way back and keeps the outbox', async ({
   family,
   openDevice,
 }) => {
-  const page = await openDevice({ email: family.email, serviceWorkers: 'block' });
+  const page = await openDevice({ email: family.email });
   await getButton(page, 'Add child').click();
   await getField(page, 'Name').fill('Ava');
   await page.route('**/sync*', (route) => route.abort());

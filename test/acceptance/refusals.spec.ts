@@ -17,7 +17,7 @@ test('each refused change says why, and its action resolves it', async ({ family
   await family.addTransactions([
     { accountId, kind: 'LODGEMENT', amountMinor: 1000, date: '2024-05-01' },
   ]);
-  const page = await openDevice({ email: family.email });
+  const page = await openDevice({ serviceWorkers: 'allow', email: family.email });
   await expect(getButton(page, /^Ava, total/)).toContainText('€10.00');
 
   await goOffline(page);

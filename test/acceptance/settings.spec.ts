@@ -44,7 +44,7 @@ test("saving Settings keeps another device's change to an unedited field", async
 });
 
 test('signing out with an unsent change asks first', async ({ family, openDevice }) => {
-  const page = await openDevice({ email: family.email });
+  const page = await openDevice({ serviceWorkers: 'allow', email: family.email });
   await getButton(page, 'Settings').click();
   await getField(page, 'Bank name').fill('Oak Bank');
   await goOffline(page);

@@ -21,8 +21,8 @@ async function seedNewSavings(family) {
   return ava;
 }
 
-async function openChildScreen(family, openDevice) {
-  const page = await openDevice({ email: family.email });
+async function openChildScreen(family, openDevice, deviceOptions = {}) {
+  const page = await openDevice({ email: family.email, ...deviceOptions });
   await getButton(page, /^Ava/).click();
   return page;
 }
@@ -89,7 +89,7 @@ test('a child sees where the money came from', async ({ family, openDevice }) =>
 
 test('What if? and Guess first work offline and change no data', async ({ family, openDevice }) => {
   await seedGrownSavings(family);
-  const page = await openChildScreen(family, openDevice);
+  const page = await openChildScreen(family, openDevice, { serviceWorkers: 'allow' });
   await getButton(page, /^What if/).click();
   const amount = page.getByTestId('chart-amount');
   await amount.waitFor();

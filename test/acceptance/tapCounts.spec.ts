@@ -64,7 +64,7 @@ test('weekly pocket money for three children takes no taps', async ({
 test('a purchase at a till, offline, takes 2 taps', async ({ family, openDevice }) => {
   const { everydayAccountId } = await family.addChild('Ava');
   await family.addTransactions([createLodgement(everydayAccountId, 1000)]);
-  const page = await openDevice({ email: family.email });
+  const page = await openDevice({ serviceWorkers: 'allow', email: family.email });
   await expect(getText(page, 'Can spend €10.00')).toBeVisible();
   await page.evaluate(() => navigator.serviceWorker.ready);
   await goOffline(page);

@@ -23,9 +23,9 @@ const DISABLED_FEATURES = [
   'ThirdPartyStoragePartitioning',
 ];
 
-function findChromium(): string {
+function findChromium(executableNames: string[]): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+  const candidates = executableNames.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
@@ -35,9 +35,11 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function getLaunchOptions(): LaunchOptions {
+/** The headless shell is Chromium without its user interface, which opens contexts faster. */
+export function getLaunchOptions({ prefersHeadlessShell = false } = {}): LaunchOptions {
+  const preferredNames = prefersHeadlessShell ? ['chromium-headless-shell'] : [];
   return {
-    executablePath: findChromium(),
+    executablePath: findChromium([...preferredNames, ...EXECUTABLE_NAMES]),
     args: [
       '--disable-background-networking',
       '--disable-component-update',

@@ -6,7 +6,10 @@ import { startBackend, type Backend } from './startBackend';
 interface TestFixtures {
   /** A new family with no children: "Maple Bank", EUR, Europe/Dublin, default rates. */
   family: FamilyClient & { email: string };
-  /** Opens a device that closes with the test. An uncaught error on it fails the test. */
+  /**
+   * Opens a device that closes with the test. An uncaught error on it fails the test. Precaching
+   * is slow, so it is off unless `serviceWorkers` is 'allow', which `goOffline` needs.
+   */
   openDevice(options?: DeviceOptions): Promise<Page>;
 }
 
@@ -31,7 +34,7 @@ export const test = baseTest.extend<TestFixtures, { backend: Backend }>({
   openDevice: async ({ browser, backend }, provide) => {
     const uncaughtErrors: Error[] = [];
     await provide(async (options) => {
-      const page = await openDevice(browser, backend, options);
+      const page = await openDevice(browser, backend, { serviceWorkers: 'block', ...options });
       uncaughtErrors.push(...(await page.pageErrors()));
       page.context().on('weberror', (event) => uncaughtErrors.push(event.error()));
       return page;
