@@ -222,3 +222,27 @@ test('an undo is accepted in a later batch than its delete', async () => {
   await pushChanges(family, buildLodgement(accountId, 2000, { copyOfId: id }));
   expect(await pullBalanceMinor(family, accountId)).toBe(2000);
 });
+
+describe('the only new change in a resent batch is checked against the history', () => {
+  async function pushAfterRepeat(change) {
+    const repeated = buildLodgement(accountId, 1, { date: '2024-06-10' });
+    await pushChanges(family, repeated);
+    return pushChanges(family, repeated, change);
+  }
+
+  test('for an overdraft', async () => {
+    await pushChanges(family, buildLodgement(accountId, 1000, { date: '2024-06-05' }));
+    const { rejected } = await pushAfterRepeat(
+      buildWithdrawal(accountId, 500, { date: '2024-06-01' }),
+    );
+    expect(rejected).toMatchObject([{ reason: 'NOT_ENOUGH_MONEY' }]);
+  });
+
+  test('for a closed month', async () => {
+    await family.runInterest([accountId], '2024-05');
+    const { rejected } = await pushAfterRepeat(
+      buildLodgement(accountId, 500, { date: '2024-05-04' }),
+    );
+    expect(rejected).toMatchObject([{ reason: 'MONTH_CLOSED' }]);
+  });
+});

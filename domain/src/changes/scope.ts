@@ -157,7 +157,10 @@ function getAffectedScope(bank: Bank, changes: readonly Change[], nowMs: number)
   return { ...EMPTY_SCOPE, ids: listDependentIds(bank, changes), ledgers };
 }
 
-/** The second load: what depends on the stored rows in `bank`, which holds the direct scope. */
+/**
+ * The second load: what depends on the stored rows in `bank`. It omits what the first load brought,
+ * so `bank` must hold `getDirectScope` of these same `changes`.
+ */
 export function getDependentScope(
   bank: Bank,
   changes: readonly Change[],

@@ -25,7 +25,7 @@ async function applyToFamily(
   ]);
   const newChanges = changes.filter(({ changeId }) => !receipts.has(changeId));
 
-  const bank = await family.loadBank(getDependentScope(directBank, newChanges, nowMs), directBank);
+  const bank = await family.loadBank(getDependentScope(directBank, changes, nowMs), directBank);
   const decision = decideBatch(bank, newChanges, { ...session, familyId: family.familyId }, nowMs);
 
   await family.writeRows(decision.rows);
