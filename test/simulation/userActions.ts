@@ -126,7 +126,9 @@ export async function performUserAction(world: World, device: SimulatedDevice): 
   }
 
   const user = { random, bank, actor, today, pairedChildId };
-  const name = random.pickWeighted(actor.role === 'CHILD' ? CHILD_WEIGHTS : PARENT_WEIGHTS);
+  const weights = actor.role === 'CHILD' ? CHILD_WEIGHTS : PARENT_WEIGHTS;
+  // A device that has not pulled the paired child yet can delete every child that it shows.
+  const name = bank.ledgers.size === 0 ? 'addChild' : random.pickWeighted(weights);
   if (name in OTHER_ACTIONS) {
     world.recordEvent(name, device.profile.name);
     await OTHER_ACTIONS[name](user, tab, device);
