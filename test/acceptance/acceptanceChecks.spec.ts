@@ -1,5 +1,5 @@
 import { formatDay, formatMonth } from '@bank/domain/calendar/formatDate';
-import { goOffline, goOnline } from '../support/device';
+import { goOffline, goOnline, signInOnPage } from '../support/device';
 import { getDayInPastMonth, getPastMonth, getToday } from '../support/familyCalendar';
 import { expect, test } from '../support/fixtures';
 import {
@@ -113,15 +113,17 @@ test('6. No bonus after a withdrawal', async ({ family, openDevice }) => {
   expect(postedRows).toMatchObject([{ kind: 'INTEREST', amountMinor: 5 }]);
 });
 
-test('7. No double posting', async ({ family, openDevice }) => {
+test('7. No double posting', async ({ backend, family, openDevice }) => {
   const ava = await family.addChild('Ava');
   await family.addTransactions([
     createLodgement(ava.savingsAccountId, 10000, getDayInPastMonth(1)),
   ]);
   await family.runInterest([ava.everydayAccountId, ava.savingsAccountId], getPastMonth(1));
   const expectedRows = await family.pullRows('transactions');
-  const page = await openDevice({ email: family.email });
+  const page = await openDevice();
+  // Installing the clock during a pull would distort the app's offset from the server's time.
   await page.clock.install();
+  await signInOnPage(page, backend.inbox, family.email);
 
   await getButton(page, 'Run monthly interest').click();
 
